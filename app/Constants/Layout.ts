@@ -1,0 +1,18 @@
+export const GUTTER = 14;
+export const CARD_GAP = 8;
+
+/** The least side of anything that can be tapped. */
+export const TARGET = 44;
+
+export const RADIUS = { block: 10, tile: 12, card: 15, sheet: 20, tabBar: 30, pill: 999 } as const;
+
+/** Windows at least this wide get two panes. */
+export const WIDE_WINDOW = 720;
+
+/** A single column is centred, and no wider than this. */
+export const COLUMN_WIDTH = 640;
+
+/** What a list leaves at its end to clear the floating "+". */
+export const FAB_CLEARANCE = 88;
+
+export const DURATION = { feedback: 150, change: 300 } as const;
