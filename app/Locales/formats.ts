@@ -1,0 +1,85 @@
+import { DAY_MINUTES } from '@Constants/Limits';
+import { addDays } from '@Planning/days';
+import type { Day, Span } from '@Types/time';
+
+const DAY_STYLES = {
+  /** Thursday, January 7 */
+  full: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** January 7 */
+  long: { month: 'long', day: 'numeric' },
+  /** Thu, Jan 7 */
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Jan 7 */
+  short: { month: 'short', day: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Jan */
+  monthShort: { month: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+export interface Formats {
+  locale: string;
+  uses24HourClock: boolean;
+  /** Given `today`, it adds the year to a day of another year. */
+  day(day: Day, style: DayStyle, today?: Day): string;
+  /** 0 is Sunday. */
+  weekday(weekday: number, width: 'long' | 'short' | 'narrow'): string;
+  time(minute: number): string;
+  /** 09:00, or 9 AM. */
+  hour(hour: number): string;
+  span(span: Span): string;
+}
+
+const A_SUNDAY = '2023-01-01';
+
+function remembered<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
+  const value = cache.get(key) ?? make();
+  cache.set(key, value);
+  return value;
+}
+
+export function createFormats(locale: string, deviceUses24Hours: boolean | null): Formats {
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+  const times = new Map<number, string>();
+  const uses24HourClock =
+    deviceUses24Hours ??
+    !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+
+  // Days and times float, so they are written as UTC: a kept formatter is then right after travel.
+  const write = (key: string, options: Intl.DateTimeFormatOptions, at: Day | number) =>
+    remembered(
+      formatters,
+      key,
+      () => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+    ).format(new Date(at));
+
+  const time = (minute: number) =>
+    remembered(times, Math.floor(minute), () =>
+      write(
+        'time',
+        uses24HourClock
+          ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+          : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+        (minute % DAY_MINUTES) * 60_000,
+      ),
+    );
+
+  return {
+    locale,
+    uses24HourClock,
+    day: (day, style, today = day) =>
+      day.slice(0, 4) === today.slice(0, 4)
+        ? write(style, DAY_STYLES[style], day)
+        : write(`${style}+year`, { ...DAY_STYLES[style], year: 'numeric' }, day),
+    weekday: (weekday, width) =>
+      write(`weekday+${width}`, { weekday: width }, addDays(A_SUNDAY, weekday)),
+    time,
+    hour: (hour) =>
+      uses24HourClock
+        ? time(hour * 60)
+        : write('hour', { hour: 'numeric', hourCycle: 'h12' }, hour * 3_600_000),
+    span: ({ start, end }) => `${time(start)}–${time(end)}`,
+  };
+}

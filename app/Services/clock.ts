@@ -1,0 +1,25 @@
+import { wallTimeOf } from '@Planning/days';
+import type { Moment } from '@Types/time';
+
+const MINUTE_MS = 60_000;
+
+export function readClock(): Moment {
+  const now = new Date();
+  return { ...wallTimeOf(now), iso: now.toISOString() };
+}
+
+/** Calls `listener` as each minute begins, until the returned function is called. */
+export function onEachMinute(listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const wait = () => {
+    timer = setTimeout(
+      () => {
+        wait();
+        listener();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  };
+  wait();
+  return () => clearTimeout(timer);
+}
