@@ -1,0 +1,30 @@
+import type { Palette } from '@Constants/Palette';
+import { useTheme } from '@Contexts/ThemeContext';
+import { Text, type TextProps } from 'react-native';
+
+import { TYPE_SIZES, TYPE_WEIGHTS } from './typography';
+
+export interface AppTextProps extends TextProps {
+  size?: keyof typeof TYPE_SIZES;
+  weight?: keyof typeof TYPE_WEIGHTS;
+  tone?: keyof Palette;
+  /** An item's own colour, in place of `tone`. */
+  color?: string;
+}
+
+export function AppText({
+  size = 16,
+  weight = 'medium',
+  tone = 'text',
+  color,
+  style,
+  ...rest
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...rest}
+      style={[TYPE_SIZES[size], TYPE_WEIGHTS[weight], { color: color ?? colors[tone] }, style]}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { RADIUS } from '@Constants/Layout';
+import type { Tint } from '@Constants/Theme';
+import { feel } from '@Services/haptics';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface CheckButtonProps extends Pick<TouchableProps, 'label' | 'disabled' | 'testID'> {
+  checked: boolean;
+  tint: Tint;
+  onChange(checked: boolean): void;
+}
+
+/** The tile that completes a task or checks a habit. */
+export function CheckButton({ checked, tint, onChange, ...rest }: CheckButtonProps) {
+  return (
+    <Touchable
+      {...rest}
+      role="checkbox"
+      aria-checked={checked}
+      onPress={() => {
+        feel('bump');
+        onChange(!checked);
+      }}
+      style={[styles.tile, { backgroundColor: checked ? tint.solid : tint.tile }]}
+    >
+      {checked ? (
+        <Icon name="checkmark" size={26} tone="onFill" />
+      ) : (
+        <View style={[styles.ring, { borderColor: tint.text }]} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', borderRadius: RADIUS.tile },
+  ring: { width: 22, height: 22, borderRadius: 11, borderWidth: 2 },
+});

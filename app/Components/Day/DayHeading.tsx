@@ -1,0 +1,64 @@
+import { useSelectedDay, useToday } from '@Hooks/useDay';
+import { useDayName, useFormats } from '@Hooks/useFormats';
+import { daysBetween } from '@Planning/days';
+import { selectDay } from '@Stores/dayStore';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Touchable } from '../Controls/Touchable';
+import { Icon } from '../Icon';
+
+/** The selected day. On any other day than today, it is also the way back. */
+export function DayHeading() {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const day = useSelectedDay();
+  const today = useToday();
+  const date = useFormats().day(day, 'full', today);
+  const ahead = daysBetween(today, day);
+  const count = Math.abs(ahead);
+  const distance = count <= 1 ? dayName(day) : t(ahead > 0 ? 'day.ahead' : 'day.ago', { count });
+
+  const words = (
+    <>
+      <View style={styles.line}>
+        <AppText size={14} tone="secondary">
+          {distance}
+        </AppText>
+        {ahead !== 0 && (
+          <View style={styles.back}>
+            <Icon name="arrow-undo" size={13} tone="actionText" />
+            <AppText size={14} tone="actionText">
+              {t('common.today')}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText size={20} testID="selected-day">
+        {date}
+      </AppText>
+    </>
+  );
+
+  return ahead === 0 ? (
+    <View accessible role="heading" style={styles.heading}>
+      {words}
+    </View>
+  ) : (
+    <Touchable
+      label={t('day.backToToday', { date })}
+      testID="back-to-today"
+      onPress={() => selectDay(today)}
+      style={styles.heading}
+    >
+      {words}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  back: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,52 @@
+import { GUTTER, RADIUS } from '@Constants/Layout';
+import { themedStyles } from '@Hooks/themedStyles';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { Field } from './Field';
+import { Input, type InputProps } from './Input';
+
+interface TextFieldProps<Values extends FieldValues> extends InputProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A form's text field. It keeps its own text, so give it a new `key` after resetting the form. */
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  ...input
+}: TextFieldProps<Values>) {
+  const styles = useSheet();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={input.label} error={fieldState.error?.message}>
+      <Input
+        {...input}
+        ref={field.ref}
+        defaultValue={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        aria-invalid={fieldState.invalid}
+        style={[styles.box, input.multiline && styles.tall, fieldState.invalid && styles.invalid]}
+      />
+    </Field>
+  );
+}
+
+const useSheet = themedStyles((colors) => ({
+  box: {
+    minHeight: 50,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 11,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  tall: { minHeight: 76, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.now },
+}));

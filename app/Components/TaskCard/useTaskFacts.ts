@@ -1,0 +1,40 @@
+import { useTheme } from '@Contexts/ThemeContext';
+import { useProject } from '@Hooks/useData';
+import { useToday } from '@Hooks/useDay';
+import { useDayName, useFormats } from '@Hooks/useFormats';
+import { isMissed, isOpen, isTimed } from '@Planning/plan';
+import { useDataStore } from '@Stores/dataStore';
+import type { Task } from '@Types/model';
+import { useTranslation } from 'react-i18next';
+
+/** What a card says that its list does not already. */
+export interface FactOptions {
+  showDay?: boolean;
+  showProject?: boolean;
+}
+
+export type TaskFacts = ReturnType<typeof useTaskFacts>;
+
+/** All that a task's card shows, and the same in one `label` for screen readers. */
+export function useTaskFacts(task: Task, { showDay, showProject }: FactOptions) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const dayName = useDayName();
+  const today = useToday();
+  const project = useProject(task.projectId);
+  const tint = useTheme().tint(project?.color);
+  const tags = useDataStore((data) => data.tags).filter((tag) => task.tagIds.includes(tag.id));
+
+  const timing = [
+    showDay && task.plannedDate !== null && dayName(task.plannedDate),
+    isTimed(task) && formats.time(task.startMin),
+    t('common.minutes', { minutes: task.estimateMin }),
+  ].filter((part) => typeof part === 'string');
+  const projectName = showProject ? project?.name : undefined;
+  const missed = showDay && isMissed(task, today) ? t('task.missed') : undefined;
+  const label = [task.title, missed, ...timing, projectName, ...tags.map((tag) => tag.name)]
+    .filter(Boolean)
+    .join(', ');
+
+  return { title: task.title, done: !isOpen(task), tint, timing, projectName, missed, tags, label };
+}

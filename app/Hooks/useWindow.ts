@@ -1,0 +1,8 @@
+import { WIDE_WINDOW } from '@Constants/Layout';
+import { OWN_TEXT_SCALE } from '@Services/textScale';
+import { useWindowDimensions } from 'react-native';
+
+export function useWindow() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return { width, height, wide: width >= WIDE_WINDOW, textScale: fontScale * OWN_TEXT_SCALE };
+}
