@@ -1,0 +1,12 @@
+import { Page } from '@Components/Layout/Page';
+import { PageHeader } from '@Components/Layout/PageHeader';
+import { useTranslation } from 'react-i18next';
+
+export function Habits() {
+  const { t } = useTranslation();
+  return (
+    <Page tab>
+      <PageHeader title={t('tabs.habits')} />
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+import { Page } from '@Components/Layout/Page';
+import { PageHeader } from '@Components/Layout/PageHeader';
+
+export function Settings() {
+  return (
+    <Page>
+      <PageHeader back />
+    </Page>
+  );
+}
