@@ -1,0 +1,2 @@
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
