@@ -6,11 +6,9 @@ import { TaskMenuButton } from '@Components/TaskCard/TaskMenuButton';
 import { APP_NAME } from '@Constants/Brand';
 import { CARD_GAP, GUTTER } from '@Constants/Layout';
 import { usePlan, useSelectedDay } from '@Hooks/useDay';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 export function Today() {
-  const { t } = useTranslation();
   const day = useSelectedDay();
   const plan = usePlan(day);
   return (
