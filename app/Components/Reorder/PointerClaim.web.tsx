@@ -1,0 +1,31 @@
+import { useEffect, useRef } from 'react';
+
+import type { PointerClaimProps } from './PointerClaim.types';
+
+/** Keeps a browser from also reading a drag as a scroll, a long press or a click. */
+export function PointerClaim({ claimed, children }: PointerClaimProps) {
+  const element = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    const listening = new AbortController();
+    for (const type of ['touchmove', 'contextmenu']) {
+      element.current?.addEventListener(
+        type,
+        (event) => claimed.current && event.cancelable && event.preventDefault(),
+        { passive: false, signal: listening.signal },
+      );
+    }
+    return () => listening.abort();
+  }, [claimed]);
+
+  return (
+    <div
+      ref={element}
+      onPointerDownCapture={() => (claimed.current = false)}
+      // A click that comes from the keyboard counts no presses.
+      onClickCapture={(event) => claimed.current && event.detail > 0 && event.stopPropagation()}
+    >
+      {children}
+    </div>
+  );
+}
