@@ -56,6 +56,18 @@ export const rangeAround = (day: Day, radius: number): DayRange => ({
 
 export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;
 
+/** How many of the sorted `days` lie before `day`, found by halves. */
+export function countBefore(days: readonly Day[], day: Day): number {
+  let low = 0;
+  let high = days.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((days[middle] ?? day) < day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** An instant as the wall clock shows it in the zone that the device is in now. */
 export const wallTimeOf = (instant: Date): WallTime => ({
   day: `${pad(instant.getFullYear(), 4)}-${pad(instant.getMonth() + 1, 2)}-${pad(instant.getDate(), 2)}`,

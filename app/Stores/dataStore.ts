@@ -1,9 +1,9 @@
-import { inRange } from '@Planning/days';
+import { countBefore, inRange } from '@Planning/days';
 import { firstSettings } from '@Planning/defaults';
 import { mergeRows } from '@Planning/lists';
 import { isOpen } from '@Planning/plan';
 import type { CheckedDays, Snapshot, Write } from '@Storage/Repository';
-import type { Task } from '@Types/model';
+import type { HabitCheck, Task } from '@Types/model';
 import type { DayRange } from '@Types/time';
 import { create } from 'zustand';
 
@@ -43,15 +43,14 @@ function inSortOrder<Row extends { id: string; sortOrder: number }>(
 function checkedDaysAfter(checkedDays: CheckedDays, { put, remove, uncheck }: Write): CheckedDays {
   if (!put?.habitChecks && !remove?.habits && !uncheck) return checkedDays;
   const next = new Map(checkedDays);
-  const daysOf = (habitId: string) => next.get(habitId) ?? [];
-  if (uncheck)
-    next.set(
-      uncheck.habitId,
-      daysOf(uncheck.habitId).filter((day) => day !== uncheck.date),
-    );
-  put?.habitChecks?.forEach(({ habitId, date }) =>
-    next.set(habitId, [...daysOf(habitId), date].sort()),
-  );
+  const mark = ({ habitId, date }: Omit<HabitCheck, 'id'>, checked: boolean) => {
+    const days = next.get(habitId) ?? [];
+    const at = countBefore(days, date);
+    const later = days.slice(days[at] === date ? at + 1 : at);
+    next.set(habitId, days.slice(0, at).concat(checked ? date : [], later));
+  };
+  if (uncheck) mark(uncheck, false);
+  put?.habitChecks?.forEach((check) => mark(check, true));
   remove?.habits?.forEach((id) => next.delete(id));
   return next;
 }
