@@ -1,9 +1,8 @@
 import { RADIUS } from '@Constants/Layout';
 import type { Tint } from '@Constants/Theme';
-import { feel } from '@Services/haptics';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../Icon';
+import { Tick, useTick } from './Tick';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface CheckButtonProps extends Pick<TouchableProps, 'label' | 'disabled' | 'testID'> {
@@ -14,19 +13,17 @@ interface CheckButtonProps extends Pick<TouchableProps, 'label' | 'disabled' | '
 
 /** The tile that completes a task or checks a habit. */
 export function CheckButton({ checked, tint, onChange, ...rest }: CheckButtonProps) {
+  const { fresh, onPress } = useTick(rest.label, checked, onChange);
   return (
     <Touchable
       {...rest}
       role="checkbox"
       aria-checked={checked}
-      onPress={() => {
-        feel('bump');
-        onChange(!checked);
-      }}
+      onPress={onPress}
       style={[styles.tile, { backgroundColor: checked ? tint.solid : tint.tile }]}
     >
       {checked ? (
-        <Icon name="checkmark" size={26} tone="onFill" />
+        <Tick size={26} fresh={fresh} sparkColor={tint.text} />
       ) : (
         <View style={[styles.ring, { borderColor: tint.text }]} />
       )}
