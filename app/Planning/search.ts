@@ -1,4 +1,4 @@
-import type { Project, Task, TaskFilter } from '@Types/model';
+import type { Project, Rows, Task, TaskFields, TaskFilter } from '@Types/model';
 
 import { cleanText, foldForSearch } from './text';
 
@@ -35,3 +35,28 @@ export function filterTasks(
       (term === '' || searchTextOf(task).includes(term)),
   );
 }
+
+export const isFiltering = ({ search, tagIds, projectIds, areaIds }: TaskFilter): boolean =>
+  searchTermOf(search) !== '' || tagIds.length + projectIds.length + areaIds.length > 0;
+
+/** The filter, less the tags, projects and areas that no longer exist. */
+export function withoutDeleted(
+  filter: TaskFilter,
+  { tags, projects, areas }: Pick<Rows, 'tags' | 'projects' | 'areas'>,
+): TaskFilter {
+  const living = (ids: string[], rows: { id: string }[]) =>
+    ids.filter((id) => rows.some((row) => row.id === id));
+  return {
+    search: filter.search,
+    tagIds: living(filter.tagIds, tags),
+    projectIds: living(filter.projectIds, projects),
+    areaIds: living(filter.areaIds, areas),
+  };
+}
+
+/** The start of the task that was looked for. Of several tags or projects, none is guessed. */
+export const presetFrom = ({ search, tagIds, projectIds }: TaskFilter): Partial<TaskFields> => ({
+  title: cleanText(search),
+  tagIds: tagIds.length === 1 ? tagIds : [],
+  projectId: projectIds.length === 1 ? projectIds[0] : null,
+});

@@ -11,12 +11,14 @@ import { useTranslation } from 'react-i18next';
 export interface FactOptions {
   showDay?: boolean;
   showProject?: boolean;
+  /** Says "Inbox" where a project's name would stand. */
+  showInbox?: boolean;
 }
 
 export type TaskFacts = ReturnType<typeof useTaskFacts>;
 
 /** All that a task's card shows, and the same in one `label` for screen readers. */
-export function useTaskFacts(task: Task, { showDay, showProject }: FactOptions) {
+export function useTaskFacts(task: Task, { showDay, showProject, showInbox }: FactOptions) {
   const { t } = useTranslation();
   const formats = useFormats();
   const dayName = useDayName();
@@ -30,7 +32,8 @@ export function useTaskFacts(task: Task, { showDay, showProject }: FactOptions) 
     isTimed(task) && formats.time(task.startMin),
     t('common.minutes', { minutes: task.estimateMin }),
   ].filter((part) => typeof part === 'string');
-  const projectName = showProject ? project?.name : undefined;
+  const inbox = showInbox ? t('common.inbox') : undefined;
+  const projectName = showProject ? (project?.name ?? inbox) : undefined;
   const missed = showDay && isMissed(task, today) ? t('task.missed') : undefined;
   const label = [task.title, missed, ...timing, projectName, ...tags.map((tag) => tag.name)]
     .filter(Boolean)
