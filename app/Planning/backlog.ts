@@ -1,5 +1,7 @@
 import type { Area, Project, Rows, Task } from '@Types/model';
+import type { Day } from '@Types/time';
 
+import { wallTimeOf } from './days';
 import { indexById } from './lists';
 
 /** Where a task is filed. The Inbox has neither project nor area. */
@@ -43,4 +45,26 @@ export function groupBacklog(
 export function tasksNamed(ids: Iterable<string>, tasks: readonly Task[]): Task[] {
   const byId = indexById(tasks);
   return [...ids].flatMap((id) => byId.get(id) ?? []);
+}
+
+/** True gives a tag to every task, and false takes it from all. Other tags stay as they are. */
+export type TagEdits = ReadonlyMap<string, boolean>;
+
+export const retagged = (tagIds: readonly string[], edits: TagEdits): string[] =>
+  [...new Set([...tagIds, ...edits.keys()])].filter((id) => edits.get(id) ?? true);
+
+/** Its id is the local day on which the tasks after it were completed. */
+export interface DoneDay {
+  id: Day;
+}
+
+/** Done tasks in the order given, each day's after a heading. */
+export function withDoneDays(tasks: readonly Task[]): (Task | DoneDay)[] {
+  const headed = new Set<Day>();
+  return tasks.flatMap((task) => {
+    const { day } = wallTimeOf(new Date(task.completedAt ?? task.updatedAt));
+    if (headed.has(day)) return task;
+    headed.add(day);
+    return [{ id: day }, task];
+  });
 }

@@ -36,17 +36,15 @@ export function dayOptions(from: Day | null, onChoose: (day: Day) => void): Opti
   ];
 }
 
+export const unplanOption = (onPress: () => void): Option => ({
+  title: i18n.t('task.unplan'),
+  icon: 'file-tray-outline',
+  onPress,
+});
+
 const optionsFor = ({ id, plannedDate }: Task): Option[] => [
   ...dayOptions(plannedDate, (day) => void planTasks([id], day)),
-  ...(plannedDate === null
-    ? []
-    : [
-        {
-          title: i18n.t('task.unplan'),
-          icon: 'file-tray-outline' as const,
-          onPress: () => void unplanTasks([id]),
-        },
-      ]),
+  ...(plannedDate === null ? [] : [unplanOption(() => unplanTasks([id]))]),
   { title: i18n.t('task.duplicate'), icon: 'copy-outline', onPress: () => void duplicateTask(id) },
 ];
 

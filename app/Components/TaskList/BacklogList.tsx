@@ -65,7 +65,7 @@ export function BacklogList({ wrapCard, selectable = false }: BacklogListProps) 
       testID="backlog-list"
       rows={rows}
       renderRow={renderRow}
-      query={filter}
+      query={JSON.stringify(filter)}
       clearance={FAB_CLEARANCE}
       controls={
         <View>

@@ -68,7 +68,7 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
       testID="finder-list"
       rows={matches}
       renderRow={renderTask}
-      query={wanted}
+      query={JSON.stringify(filter)}
       controls={
         <View>
           {children}

@@ -16,7 +16,7 @@ interface TaskListProps<Row> {
   /** The search field and filters. They keep their own gutter. */
   controls: ReactElement;
   /** What the rows answer. When it changes, the list returns to its top. */
-  query: unknown;
+  query: string;
   empty: ReactElement | null;
   footer?: ReactElement | null;
   /** Room at the end, for what floats over the list. */

@@ -1,12 +1,40 @@
+import { AddButton } from '@Components/Controls/AddButton';
 import { Page } from '@Components/Layout/Page';
-import { PageHeader } from '@Components/Layout/PageHeader';
+import { BacklogList } from '@Components/TaskList/BacklogList';
+import { useBacklogTasks } from '@Components/TaskList/useFilteredTasks';
+import { presetFrom } from '@Planning/search';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { BacklogHeader, SelectionHeader } from './Components/Headers';
+import { SelectionBar } from './Components/SelectionBar';
+import { useSelection } from './hooks/useSelection';
 
 export function Backlog() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { open, filter, matches } = useBacklogTasks();
+  const selected = useSelection(open);
+
   return (
     <Page tab>
-      <PageHeader title={t('tabs.backlog')} />
+      {selected ? (
+        <SelectionHeader selected={selected} matches={matches} />
+      ) : (
+        <BacklogHeader canSelect={open.length > 0} />
+      )}
+      <BacklogList selectable />
+      {selected && <SelectionBar selected={selected} matches={matches} />}
+      {/* With no rows, the list has a "+" of its own. */}
+      {!selected && matches.length > 0 && (
+        <AddButton
+          label={t('task.new')}
+          testID="backlog-add"
+          onPress={() =>
+            navigation.navigate('TaskEditor', { preset: presetFrom({ ...filter, search: '' }) })
+          }
+        />
+      )}
     </Page>
   );
 }
