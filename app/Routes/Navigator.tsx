@@ -14,6 +14,7 @@ import { HabitEditor } from '@Screens/HabitEditor/HabitEditor';
 import { Settings } from '@Screens/Settings/Settings';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
 import { onBack } from '@Services/backButton';
+import { stopSelecting } from '@Stores/backlogStore';
 import { dismissTopOverlay } from '@Stores/overlayStore';
 import type { StackParams } from '@Types/navigation';
 import { useEffect, useMemo } from 'react';
@@ -37,7 +38,7 @@ export function Navigator() {
   useEffect(
     () =>
       onBack(() => {
-        if (dismissTopOverlay()) return true;
+        if (dismissTopOverlay() || stopSelecting()) return true;
         if (!navigation.canGoBack()) return false;
         navigation.goBack();
         return true;

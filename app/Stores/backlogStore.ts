@@ -49,7 +49,12 @@ export const selectTasks = (ids: string[]): void =>
 export const toggleSelected = (id: string): void =>
   selectTasks(toggled([...(useBacklogStore.getState().selection ?? [])], id));
 
-export const stopSelecting = (): void => useBacklogStore.setState({ selection: null });
+/** Returns false when the user was not selecting. */
+export function stopSelecting(): boolean {
+  if (!useBacklogStore.getState().selection) return false;
+  useBacklogStore.setState({ selection: null });
+  return true;
+}
 
 /** Replaces the whole filter, as when an area, project or tag leads to its tasks. */
 export function showInBacklog(filter: Partial<TaskFilter>): void {

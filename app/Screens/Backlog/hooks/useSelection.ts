@@ -4,7 +4,7 @@ import { stopSelecting, useBacklogStore } from '@Stores/backlogStore';
 import type { Task } from '@Types/model';
 import { useEffect, useMemo } from 'react';
 
-const stopOnLeaving = () => stopSelecting;
+const stopOnLeaving = () => () => void stopSelecting();
 
 /** The selected tasks that are still open, or null unless the user is selecting. */
 export function useSelection(open: Task[]): Task[] | null {
