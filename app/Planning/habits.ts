@@ -52,3 +52,9 @@ export function isDue(log: HabitLog, day: Day): boolean {
 /** The day that the habit was made, or that of an earlier check-in. */
 export const firstDayOf = ({ habit, days: [first] }: HabitLog): Day =>
   first !== undefined && first < habit.createdAt ? first : habit.createdAt;
+
+/** Looking back, a day is open only from the habit's first day until today. */
+export function historyMarkOf(log: HabitLog, day: Day): DayMark {
+  const mark = markOf(log, day);
+  return mark === 'open' && (day > log.today || day < firstDayOf(log)) ? 'rest' : mark;
+}

@@ -77,8 +77,15 @@ export const bestStreak = oncePerChange((log) => {
   return best;
 });
 
+interface PeriodsMet {
+  met: number;
+  due: number;
+  /** Rounded down, so that 100 means that none was missed. Null while none was due. */
+  percent: number | null;
+}
+
 /** The periods since `from`. Only one that is over, and began with the habit there, can be missed. */
-export function periodsMetSince(log: HabitLog, from: Day): { met: number; due: number } {
+export function periodsMetSince(log: HabitLog, from: Day): PeriodsMet {
   const begun = firstDayOf(log) > from ? firstDayOf(log) : from;
   const firstWhole = periodOf(log, log.habit.cadence === 'weekly' ? addDays(begun, 6) : begun);
   const first = periodOf(log, begun);
@@ -90,7 +97,8 @@ export function periodsMetSince(log: HabitLog, from: Day): { met: number; due: n
     met += 1;
     if (period >= firstWhole && period < underWay) missed -= 1;
   }
-  return { met, due: met + missed };
+  const due = met + missed;
+  return { met, due, percent: due === 0 ? null : Math.floor((met * 100) / due) };
 }
 
 export interface StreakDrop {

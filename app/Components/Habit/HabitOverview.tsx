@@ -1,0 +1,123 @@
+import { CARD_GAP, GUTTER, RADIUS } from '@Constants/Layout';
+import { useTheme } from '@Contexts/ThemeContext';
+import type { HabitLog } from '@Planning/habits';
+import { useNavigation } from '@react-navigation/native';
+import { deleteHabit, setHabitArchived } from '@Stores/habitActions';
+import type { Day } from '@Types/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Button } from '../Controls/Button';
+import { ButtonRow } from '../Controls/ButtonRow';
+import { IconButton } from '../Controls/IconButton';
+import { Icon } from '../Icon';
+import { PageHeader } from '../Layout/PageHeader';
+import { confirm } from '../Overlays/confirm';
+import { Badge } from '../TaskCard/Badge';
+import { HabitFigures } from './HabitFigures';
+import { MonthGrid } from './MonthGrid';
+import { useCadenceName } from './useCadenceName';
+import { YearMap } from './YearMap';
+
+function Emblem({ log }: { log: HabitLog }) {
+  const { t } = useTranslation();
+  const { name, color, archived } = log.habit;
+  const tint = useTheme().tint(color);
+  return (
+    <View style={styles.emblem}>
+      <View style={[styles.flame, { backgroundColor: color, boxShadow: `0 0 16px ${color}80` }]}>
+        <Icon name="flame" size={44} tone="onFill" />
+      </View>
+      <AppText role="heading" size={24} style={styles.centred}>
+        {name}
+      </AppText>
+      <AppText tone="secondary" style={styles.centred}>
+        {useCadenceName(log)}
+      </AppText>
+      {archived && <Badge text={t('habitDetail.archived')} color={tint.text} ground={tint.wash} />}
+    </View>
+  );
+}
+
+interface HabitOverviewProps {
+  log: HabitLog;
+  /** Given where it is a screen of its own, which is left once the habit is archived or deleted. */
+  onLeave?(): void;
+}
+
+/** Everything about one habit: a phone's detail screen, and the pane beside a tablet's list. */
+export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [month, setMonth] = useState<Day>();
+  const { id, name, archived } = log.habit;
+
+  const askToDelete = async () => {
+    const count = log.days.length;
+    const agreed = await confirm({
+      title: t('habitDetail.deleteTitle', { name }),
+      message: count > 0 ? t('habitDetail.deleteMessage', { count }) : t('habitDetail.deleteEmpty'),
+      action: t('common.delete'),
+      danger: true,
+    });
+    if (agreed && (await deleteHabit(id))) onLeave?.();
+  };
+
+  const archiveOrRestore = async () => {
+    if (await setHabitArchived(id, !archived)) onLeave?.();
+  };
+
+  return (
+    <>
+      <PageHeader
+        back={onLeave !== undefined}
+        right={
+          <IconButton
+            bare
+            icon="trash-outline"
+            tone="dangerText"
+            label={t('habitDetail.delete')}
+            testID="habit-delete"
+            onPress={askToDelete}
+          />
+        }
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Emblem log={log} />
+        <HabitFigures log={log} />
+        <MonthGrid log={log} month={month ?? log.today} onMonthChange={setMonth} />
+        <YearMap log={log} onChooseMonth={setMonth} />
+      </ScrollView>
+      <ButtonRow style={styles.buttons}>
+        <Button
+          kind="secondary"
+          title={t(archived ? 'habit.restore' : 'habit.archive')}
+          testID="habit-archive"
+          onPress={archiveOrRestore}
+        />
+        <Button
+          title={t('common.edit')}
+          testID="habit-edit"
+          onPress={() => navigation.navigate('HabitEditor', { habitId: id })}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  emblem: { alignItems: 'center', gap: 2, marginBottom: 6 },
+  flame: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 8,
+    borderRadius: RADIUS.sheet,
+  },
+  centred: { maxWidth: '100%', textAlign: 'center' },
+  buttons: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+});
