@@ -1,16 +1,19 @@
 import { GUTTER, RADIUS } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
+import type { RefObject } from 'react';
 import {
   type Control,
   type FieldPathByValue,
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
 
 interface TextFieldProps<Values extends FieldValues> extends InputProps {
+  ref?: RefObject<TextInput | null>;
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 }
@@ -19,6 +22,7 @@ interface TextFieldProps<Values extends FieldValues> extends InputProps {
 export function TextField<Values extends FieldValues>({
   control,
   name,
+  ref,
   ...input
 }: TextFieldProps<Values>) {
   const styles = useSheet();
@@ -27,7 +31,10 @@ export function TextField<Values extends FieldValues>({
     <Field label={input.label} error={fieldState.error?.message}>
       <Input
         {...input}
-        ref={field.ref}
+        ref={(element) => {
+          if (ref) ref.current = element;
+          field.ref(element);
+        }}
         defaultValue={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
