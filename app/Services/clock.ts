@@ -8,6 +8,9 @@ export function readClock(): Moment {
   return { ...wallTimeOf(now), iso: now.toISOString() };
 }
 
+/** In minutes. It changes with the time zone. */
+export const readUtcOffset = (): number => -new Date().getTimezoneOffset();
+
 /** Calls `listener` as each minute begins, until the returned function is called. */
 export function onEachMinute(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

@@ -1,6 +1,7 @@
 import { i18n } from '@Locales/i18n';
 import { inRange } from '@Planning/days';
 import { eventsByDay } from '@Planning/events';
+import { readUtcOffset } from '@Services/clock';
 import type { CalendarAccess, DayEvents, DeviceCalendar } from '@Types/calendar';
 import type { Settings } from '@Types/model';
 import type { Day, DayRange } from '@Types/time';
@@ -23,11 +24,12 @@ interface CalendarState {
   failed: boolean;
 }
 
+const UNREAD: Pick<CalendarState, 'range' | 'byDay'> = { range: null, byDay: new Map() };
+
 export const useCalendarStore = createStore<CalendarState>(() => ({
   access: null,
   calendars: [],
-  range: null,
-  byDay: new Map(),
+  ...UNREAD,
   failed: false,
 }));
 
@@ -45,43 +47,61 @@ export function eventsOn(
 export const shownCalendars = (calendars: DeviceCalendar[], settings: Settings): DeviceCalendar[] =>
   calendars.filter(({ id }) => !settings.calendarsChosen || settings.calendarIds.includes(id));
 
-async function readCalendar(): Promise<CalendarState> {
-  const source = services().calendar;
-  const range = rangeToHold(useDayStore.getState().selectedDay);
-  let { access, calendars } = useCalendarStore.getState();
-  try {
-    access = await source.access();
-    calendars = access === 'granted' ? await source.calendars() : [];
-    const ids = shownCalendars(calendars, useDataStore.getState().settings).map(({ id }) => id);
-    const events = ids.length > 0 ? await source.events(ids, range) : [];
-    return { access, calendars, range, byDay: eventsByDay(events, range), failed: false };
-  } catch {
-    return { access, calendars, range: null, byDay: new Map(), failed: true };
-  }
+interface CalendarRequest {
+  range: DayRange;
+  utcOffset: number;
 }
+
+let newest: CalendarRequest | undefined;
 
 // Android formats every reply with one shared formatter, so reads must not overlap.
 const oneAtATime = pLimit(1);
-let lastAsked = 0;
+
+async function readCalendar(range: DayRange, publish: (found: Partial<CalendarState>) => void) {
+  const source = services().calendar;
+  const access = await source.access();
+  // What was read under the old access must not stand while the events are on their way.
+  if (access !== useCalendarStore.getState().access) publish({ access, ...UNREAD });
+  const calendars = access === 'granted' ? await source.calendars() : [];
+  publish({ calendars });
+  const ids = shownCalendars(calendars, useDataStore.getState().settings).map(({ id }) => id);
+  const events = ids.length > 0 ? await source.events(ids, range) : [];
+  publish({ range, byDay: eventsByDay(events, range), failed: false });
+}
+
+function noteFailure(): void {
+  if (useCalendarStore.getState().failed) return;
+  useCalendarStore.setState({ ...UNREAD, failed: true });
+  showToast({ message: i18n.t('toast.calendarFailed'), failed: true });
+}
 
 /** Reads access and events again, without prompting. Only the newest request's reply is used. */
 export function refreshCalendar(): Promise<void> {
-  const asked = ++lastAsked;
+  const range = rangeToHold(useDayStore.getState().selectedDay);
+  const request = { range, utcOffset: readUtcOffset() };
+  // After travel, the events that are held lie at the wrong hours.
+  if (request.utcOffset !== newest?.utcOffset) useCalendarStore.setState(UNREAD);
+  newest = request;
   return oneAtATime(async () => {
-    if (asked !== lastAsked) return;
-    const next = await readCalendar();
-    if (asked !== lastAsked) return;
-    if (next.failed && !useCalendarStore.getState().failed) {
-      showToast({ message: i18n.t('toast.calendarFailed'), failed: true });
+    if (request !== newest) return;
+    try {
+      await readCalendar(range, (found) => request === newest && useCalendarStore.setState(found));
+    } catch {
+      if (request === newest) noteFailure();
     }
-    useCalendarStore.setState(next);
   });
 }
 
+/** Reads again if the last read failed, or was for other days or another time zone. */
 export function holdSelectedDayEvents(): void {
-  const { range } = useCalendarStore.getState();
-  if (!range || !isWellInside(useDayStore.getState().selectedDay, range)) void refreshCalendar();
+  const covered =
+    newest?.utcOffset === readUtcOffset() &&
+    isWellInside(useDayStore.getState().selectedDay, newest.range);
+  if (!covered || useCalendarStore.getState().failed) void refreshCalendar();
 }
+
+/** Resolves once the reads that are under way have ended. */
+export const afterCalendarRead = (): Promise<void> => oneAtATime(() => undefined);
 
 /** For the Timeline's banner alone. */
 export async function promptForCalendar(): Promise<void> {

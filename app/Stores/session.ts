@@ -65,8 +65,7 @@ export function watchSession(): () => void {
   });
 
   const stopFollowingDay = useDayStore.subscribe((next, last) => {
-    if (next.selectedDay === last.selectedDay) return;
-    void holdSelectedDay();
+    if (next.selectedDay !== last.selectedDay) void holdSelectedDay();
     holdSelectedDayEvents();
   });
 
