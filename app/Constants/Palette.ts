@@ -32,7 +32,7 @@ const DARK = {
   secondary: '#B9BBBB',
   actionText: '#9DAEFF',
   warningText: '#FFB340',
-  warningWash: '#514736',
+  warningWash: '#4C4333',
   dangerText: '#FF9A94',
   successText: '#5FD67A',
   event: '#484B4D',
