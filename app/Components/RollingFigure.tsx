@@ -1,6 +1,7 @@
 import { DURATION } from '@Constants/Layout';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
+import { AnimatedDigit } from 'react-native-animated-rolling-numbers';
 
 import { AppText } from './AppText';
 import { TYPE_SIZES, TYPE_WEIGHTS } from './typography';
@@ -14,25 +15,44 @@ interface RollingFigureProps {
 
 const ROLL = { duration: DURATION.change };
 
-/** Each rolling digit holds all ten, so unseen plain text gives the figure its size and its words. */
+/**
+ * A rolling digit holds all ten and is as wide as a zero, so unseen plain text gives the figure
+ * its words and each digit its own width.
+ */
 export function RollingFigure({ value, size, color, testID }: RollingFigureProps) {
+  const [height, setHeight] = useState(0);
+  const digits = [...String(value)];
   return (
-    <View>
-      <AppText size={size} color="transparent" testID={testID}>
+    <View onLayout={({ nativeEvent }) => setHeight((last) => nativeEvent.layout.height || last)}>
+      <AppText size={size} color={height > 0 ? 'transparent' : color} testID={testID}>
         {value}
       </AppText>
-      <View aria-hidden style={styles.roller}>
-        <AnimatedRollingNumber
-          value={value}
-          formattedText={String(value)}
-          spinningAnimationConfig={ROLL}
-          textStyle={[TYPE_SIZES[size], TYPE_WEIGHTS.medium, { color }]}
-        />
-      </View>
+      {height > 0 && (
+        // In a release build a digit ignores a new style, so a new colour mounts it afresh.
+        <View key={color} aria-hidden style={styles.rollers}>
+          {digits.map((digit, index) => (
+            <View key={digits.length - index}>
+              <AppText size={size} color="transparent">
+                {digit}
+              </AppText>
+              <AnimatedDigit
+                value={digit}
+                height={height}
+                layout={undefined}
+                entering={undefined}
+                spinningAnimationConfig={ROLL}
+                containerStyle={styles.roller}
+                textStyle={[TYPE_SIZES[size], TYPE_WEIGHTS.medium, { color }]}
+              />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  roller: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  rollers: { position: 'absolute', top: 0, right: 0, flexDirection: 'row', pointerEvents: 'none' },
+  roller: { position: 'absolute', top: 0, left: '-50%', right: '-50%' },
 });
