@@ -1,7 +1,8 @@
 import { DURATION } from '@Constants/Layout';
+import { ignoreReleaseClick } from '@Services/releaseClick';
 import { stepDay } from '@Stores/dayStore';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,8 +11,18 @@ const TURN_DISTANCE = 60;
 const FOLLOW = 0.3;
 const ENTER_FROM = 36;
 
-/** A sideways swipe on its children changes the selected day. `name` is the gesture's test id. */
-export function DaySwipe({ name, children }: { name: string; children: ReactNode }) {
+interface DaySwipeProps {
+  /** The gesture's test id. */
+  name: string;
+  /** How far one swipe goes. */
+  days?: number;
+  /** Without it, the swipe fills its parent. */
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A sideways swipe on its children changes the selected day. */
+export function DaySwipe({ name, days = 1, style = styles.fill, children }: DaySwipeProps) {
   const shift = useSharedValue(0);
   const swipe = useMemo(
     () =>
@@ -19,6 +30,10 @@ export function DaySwipe({ name, children }: { name: string; children: ReactNode
         .withTestId(name)
         .activeOffsetX([-20, 20])
         .failOffsetY([-15, 15])
+        .onStart(() => {
+          'worklet';
+          scheduleOnRN(ignoreReleaseClick);
+        })
         .onUpdate(({ translationX }) => {
           'worklet';
           shift.set(translationX * FOLLOW);
@@ -28,25 +43,26 @@ export function DaySwipe({ name, children }: { name: string; children: ReactNode
           const reach = translationX + velocityX * 0.1;
           if (finished && Math.abs(reach) >= TURN_DISTANCE) {
             const step = reach < 0 ? 1 : -1;
-            scheduleOnRN(stepDay, step);
+            scheduleOnRN(stepDay, step * days);
             shift.set(step * ENTER_FROM);
           }
           shift.set(withTiming(0, { duration: DURATION.change }));
         }),
-    [name, shift],
+    [name, days, shift],
   );
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={styles.clip}>
-        <Animated.View style={[styles.fill, shifted]}>{children}</Animated.View>
+      <View collapsable={false} style={[styles.clip, style]}>
+        <Animated.View style={[styles.content, shifted]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { flex: 1, overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
+  content: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 });
