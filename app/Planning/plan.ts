@@ -1,6 +1,8 @@
 import type { Task, TaskPatch, TimedTask } from '@Types/model';
 import type { Day, Span } from '@Types/time';
 
+import { daysBetween } from './days';
+
 export const isOpen = (task: Task): boolean => task.status === 'open';
 
 export const isTimed = (task: Task): task is TimedTask => task.startMin !== null;
@@ -22,11 +24,21 @@ export const totalMinutes = (tasks: readonly Task[]): number =>
 
 const UNTIMED = Number.MAX_SAFE_INTEGER;
 
-/** A day's tasks, open and done: timed ones by start, then the rest as they were planned. */
+/** Timed tasks by start, then the rest as they were planned. */
+const byPlanOrder = (a: Task, b: Task) =>
+  (a.startMin ?? UNTIMED) - (b.startMin ?? UNTIMED) || a.planOrder - b.planOrder;
+
+/** A day's tasks, open and done, in plan order. */
 export const planOf = (tasks: readonly Task[], day: Day): Task[] =>
+  tasks.filter((task) => task.plannedDate === day).sort(byPlanOrder);
+
+/** The oldest day's first, and each day's in plan order. */
+export const missedTasks = (tasks: readonly Task[], today: Day): Task[] =>
   tasks
-    .filter((task) => task.plannedDate === day)
-    .sort((a, b) => (a.startMin ?? UNTIMED) - (b.startMin ?? UNTIMED) || a.planOrder - b.planOrder);
+    .filter((task) => isMissed(task, today))
+    .sort(
+      (a, b) => daysBetween(b.plannedDate ?? today, a.plannedDate ?? today) || byPlanOrder(a, b),
+    );
 
 /** The `planOrder` that puts a task after all of these. */
 export const nextPlanOrder = (tasks: readonly Task[]): number =>
