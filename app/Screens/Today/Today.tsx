@@ -1,27 +1,74 @@
-import { CapacityCard } from '@Components/Capacity/CapacityCard';
+import { AddButton } from '@Components/Controls/AddButton';
 import { Page } from '@Components/Layout/Page';
-import { PageHeader } from '@Components/Layout/PageHeader';
-import { TaskCard } from '@Components/TaskCard/TaskCard';
-import { TaskMenuButton } from '@Components/TaskCard/TaskMenuButton';
-import { APP_NAME } from '@Constants/Brand';
-import { CARD_GAP, GUTTER } from '@Constants/Layout';
 import { usePlan, useSelectedDay } from '@Hooks/useDay';
-import { ScrollView } from 'react-native';
+import { useWindow } from '@Hooks/useWindow';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { CarryOver } from './Components/CarryOver';
+import { DateBlock } from './Components/DateBlock';
+import { DayCapacity } from './Components/DayCapacity';
+import { DayColumn } from './Components/DayColumn';
+import { DueHabits } from './Components/DueHabits';
+import { HabitsShortcut } from './Components/HabitsShortcut';
+import { Plan } from './Components/Plan';
+import { TodayHeader } from './Components/TodayHeader';
+import { WeekStrip } from './Components/WeekStrip';
+import { styles } from './styles';
 
 export function Today() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { wide } = useWindow();
+  const animated = !useReducedMotion();
   const day = useSelectedDay();
   const plan = usePlan(day);
+  const planColumn = useRef<ScrollView>(null);
+
+  // A new day starts at the top, where its date is.
+  useEffect(() => {
+    planColumn.current?.scrollTo({ y: 0, animated: false });
+  }, [day]);
+
+  const overview = (
+    <>
+      <DateBlock plan={plan}>
+        {!wide && (
+          <HabitsShortcut day={day} onPress={() => planColumn.current?.scrollToEnd({ animated })} />
+        )}
+      </DateBlock>
+      <WeekStrip day={day} />
+      <DayCapacity day={day} plan={plan} />
+      <CarryOver day={day} />
+    </>
+  );
+
   return (
-    <Page tab>
-      <PageHeader title={APP_NAME} />
-      <ScrollView contentContainerStyle={{ gap: CARD_GAP, padding: GUTTER }}>
-        <CapacityCard day={day} plan={plan} testID="capacity" />
-        {plan.map((task) => (
-          <TaskCard key={task.id} task={task} showProject>
-            <TaskMenuButton task={task} />
-          </TaskCard>
-        ))}
-      </ScrollView>
+    <Page tab full={wide}>
+      <View style={styles.frame}>
+        <TodayHeader />
+        <View style={styles.columns}>
+          {wide && (
+            <DayColumn name="overview-swipe">
+              {overview}
+              <DueHabits day={day} />
+            </DayColumn>
+          )}
+          <DayColumn ref={planColumn} name="today-swipe">
+            {!wide && overview}
+            <Plan day={day} plan={plan} />
+            {!wide && <DueHabits day={day} />}
+          </DayColumn>
+        </View>
+        <AddButton
+          label={t('task.new')}
+          testID="today-add"
+          onPress={() => navigation.navigate('TaskEditor', { preset: { plannedDate: day } })}
+        />
+      </View>
     </Page>
   );
 }

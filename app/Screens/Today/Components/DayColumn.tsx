@@ -1,0 +1,27 @@
+import { DaySwipe } from '@Components/Day/DaySwipe';
+import { CARD_GAP, FAB_CLEARANCE, GUTTER } from '@Constants/Layout';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+interface DayColumnProps {
+  name: string;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The swipe lies inside the scroll view, where a browser leaves sideways touches to it. */
+export function DayColumn({ name, ref, children }: DayColumnProps) {
+  return (
+    <ScrollView ref={ref} style={styles.column} contentContainerStyle={styles.grow}>
+      <DaySwipe name={name} style={styles.grow}>
+        <View style={[styles.grow, styles.content]}>{children}</View>
+      </DaySwipe>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: FAB_CLEARANCE },
+});
