@@ -1,10 +1,15 @@
+import { WithHabitLogs } from '@Components/Habit/WithHabitLogs';
 import { Page } from '@Components/Layout/Page';
-import { PageHeader } from '@Components/Layout/PageHeader';
+import type { StackProps } from '@Types/navigation';
 
-export function HabitEditor() {
+import { HabitForm } from './Components/HabitForm';
+
+export function HabitEditor({ route }: StackProps<'HabitEditor'>) {
   return (
     <Page>
-      <PageHeader back />
+      <WithHabitLogs>
+        {(logs) => <HabitForm log={logs.find(({ habit }) => habit.id === route.params.habitId)} />}
+      </WithHabitLogs>
     </Page>
   );
 }

@@ -1,0 +1,42 @@
+import { AppText } from '@Components/AppText';
+import { Touchable, type TouchableProps } from '@Components/Controls/Touchable';
+import { RADIUS } from '@Constants/Layout';
+import type { Tint } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/themedStyles';
+
+interface ChoiceTileProps extends Omit<TouchableProps, 'label' | 'children'> {
+  title: string;
+  label?: string;
+  chosen: boolean;
+  tint: Tint;
+}
+
+/** A radio button, unless it is given another role. */
+export function ChoiceTile({ title, chosen, tint, style, ...rest }: ChoiceTileProps) {
+  const marked = chosen && { backgroundColor: tint.wash, borderColor: tint.text };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      label={title}
+      {...rest}
+      style={[useSheet().tile, marked, style]}
+    >
+      <AppText size={14} color={chosen ? tint.text : undefined}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useSheet = themedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.tile,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.card,
+  },
+}));
