@@ -30,6 +30,9 @@
         scrollbar-width: thin;
         scrollbar-color: #8b8e8e transparent;
       }
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid #6e86ff;
         outline-offset: -2px;
