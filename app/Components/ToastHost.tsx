@@ -42,7 +42,12 @@ function ToastCard({
             undo();
           }}
         >
-          <AppText size={14} weight="semibold" color={PALETTES.dark.actionText} style={styles.undo}>
+          <AppText
+            size={14}
+            weight="semibold"
+            color={PALETTES.dark[failed ? 'onFill' : 'actionText']}
+            style={styles.undo}
+          >
             {t('common.undo')}
           </AppText>
         </Touchable>

@@ -75,9 +75,7 @@ export const planTasks = (ids: string[], when: Day | 'today') =>
     );
     const count = ids.length;
     return {
-      patches: ids
-        .filter((id) => !there.has(id))
-        .map((id) => ({ id, plannedDate: day, startMin: null })),
+      patches: ids.map((id) => (there.has(id) ? { id } : { id, plannedDate: day, startMin: null })),
       toast: {
         message:
           day === now.day

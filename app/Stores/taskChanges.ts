@@ -6,7 +6,7 @@ import type { TaskPatch } from '@Types/model';
 
 import { findTasks } from './history';
 import { services } from './services';
-import type { Toast } from './toast';
+import { showWriteFailure, type Toast } from './toast';
 import { commit, type Turn } from './write';
 
 export interface TaskDecision {
@@ -18,8 +18,8 @@ export interface TaskDecision {
 
 function undoerOf(changes: TaskChange[]): () => void {
   const session = services();
-  return () =>
-    void commit(async (turn) => {
+  return async function undo() {
+    const stored = await commit(async (turn) => {
       if (session !== services()) return {};
       const current = await findTasks(
         turn,
@@ -36,6 +36,9 @@ function undoerOf(changes: TaskChange[]): () => void {
         },
       };
     });
+    // The failure has taken the toast's place, and a deleted task has no other way back.
+    if (!stored) showWriteFailure(undo);
+  };
 }
 
 /** Edits or deletes existing tasks in one transaction that can be undone. */
@@ -44,6 +47,7 @@ export const changeTasks = (
 ): Promise<boolean> =>
   commit(async (turn) => {
     const { patches = [], remove = [], toast } = await decide(turn);
+    if (patches.length + remove.length === 0) return { toast };
     const stored = await findTasks(turn, [...patches.map(({ id }) => id), ...remove]);
     const firstOrder = nextPlanOrder(turn.data.tasks);
 
@@ -59,7 +63,8 @@ export const changeTasks = (
       .flatMap((id) => stored.get(id) ?? [])
       .map((before) => ({ before, after: null }));
 
-    if (edits.length + removals.length === 0) return { toast };
+    // All is as asked already, as on a second tap, so the first tap's Undo stays on screen.
+    if (edits.length + removals.length === 0) return {};
     return {
       write: { put: { tasks: edits.map(({ after }) => after) }, remove: { tasks: remove } },
       toast: toast && { ...toast, onUndo: undoerOf([...edits, ...removals]) },

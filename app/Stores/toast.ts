@@ -25,11 +25,12 @@ export function showToast({ message, detail, failed, onUndo }: Toast): void {
 
 export const hideToast = hideMessage;
 
-export const showWriteFailure = (): void =>
+export const showWriteFailure = (onUndo?: Toast['onUndo']): void =>
   showToast({
     message: i18n.t('toast.writeFailed'),
     detail: i18n.t('toast.nothingChanged'),
     failed: true,
+    onUndo,
   });
 
 export const showReadFailure = (): void =>
