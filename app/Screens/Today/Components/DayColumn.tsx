@@ -23,5 +23,10 @@ export function DayColumn({ name, ref, children }: DayColumnProps) {
 const styles = StyleSheet.create({
   column: { flex: 1 },
   grow: { flexGrow: 1 },
-  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: FAB_CLEARANCE },
+  content: {
+    gap: CARD_GAP,
+    paddingHorizontal: GUTTER,
+    paddingTop: 4,
+    paddingBottom: FAB_CLEARANCE,
+  },
 });

@@ -3,12 +3,12 @@ import { CapacityCard } from '@Components/Capacity/CapacityCard';
 import { Button } from '@Components/Controls/Button';
 import { Sheet } from '@Components/Overlays/Sheet';
 import { SelectableTaskCard } from '@Components/TaskCard/SelectableTaskCard';
-import { CARD_GAP, GUTTER } from '@Constants/Layout';
+import { TaskList } from '@Components/TaskList/TaskList';
+import { GUTTER } from '@Constants/Layout';
 import { useToday } from '@Hooks/useDay';
 import { useFormats } from '@Hooks/useFormats';
 import { useWindow } from '@Hooks/useWindow';
 import { totalMinutes } from '@Planning/plan';
-import { FlashList } from '@shopify/flash-list';
 import type { Task } from '@Types/model';
 import type { Day } from '@Types/time';
 import type { ReactElement } from 'react';
@@ -17,7 +17,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TaskChoice } from '../hooks/useTaskChoice';
 
-/** In a lower window, or with larger text, the card and the buttons scroll with the list. */
+/** In a lower window, or with larger text, the buttons scroll with the list. */
 const ROOMY_HEIGHT = 620;
 
 function ChoiceSummary({ choice: { chosen, allChosen, toggleAll } }: { choice: TaskChoice }) {
@@ -31,7 +31,7 @@ function ChoiceSummary({ choice: { chosen, allChosen, toggleAll } }: { choice: T
       </AppText>
       <Button
         kind="link"
-        title={t(allChosen ? 'moveSheet.selectNone' : 'moveSheet.selectAll')}
+        title={t(allChosen ? 'moveSheet.selectNone' : 'selection.all')}
         testID="toggle-all"
         onPress={toggleAll}
       />
@@ -53,32 +53,29 @@ export function MoveSheet({ title, day, preview, choice, buttons }: MoveSheetPro
   const date = useFormats().day(day, 'medium', useToday());
   const { height, textScale } = useWindow();
   const roomy = height / textScale >= ROOMY_HEIGHT;
-  const top = (
-    <View style={styles.top}>
-      <CapacityCard day={day} plan={preview} testID="move-preview" />
-      <ChoiceSummary choice={choice} />
-    </View>
-  );
   return (
     <Sheet tall title={title} aside={date}>
-      {roomy && top}
-      <FlashList
-        data={choice.tasks}
-        keyExtractor={(task) => task.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={roomy ? null : top}
-        ListFooterComponent={roomy ? null : buttons}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <SelectableTaskCard
-              task={item}
-              selected={choice.isChosen(item)}
-              onToggle={choice.toggle}
-              showDay={item.plannedDate !== day}
-              showProject
-            />
+      <TaskList
+        testID="move-list"
+        rows={choice.tasks}
+        query={day}
+        controls={
+          <View style={styles.top}>
+            <CapacityCard day={day} plan={preview} testID="move-preview" />
+            <ChoiceSummary choice={choice} />
           </View>
+        }
+        renderRow={(task) => (
+          <SelectableTaskCard
+            task={task}
+            selected={choice.isChosen(task)}
+            onToggle={choice.toggle}
+            showDay={task.plannedDate !== day}
+            showProject
+          />
         )}
+        empty={null}
+        footer={roomy ? null : buttons}
       />
       {roomy && buttons}
     </Sheet>
@@ -95,5 +92,4 @@ const styles = StyleSheet.create({
     columnGap: GUTTER,
     paddingTop: 2,
   },
-  row: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
 });
