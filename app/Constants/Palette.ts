@@ -36,6 +36,8 @@ const DARK = {
   dangerText: '#FF9A94',
   successText: '#5FD67A',
   event: '#484B4D',
+  /** The Timeline outside working hours. */
+  offHours: '#292C2D',
   toast: '#1C1E1F',
   shadow: '0 0 16px #00000059',
 };
@@ -58,6 +60,7 @@ const LIGHT: Palette = {
   dangerText: '#B92626',
   successText: '#006E14',
   event: '#E6E7E7',
+  offHours: '#F7F7F6',
   toast: '#303334',
   shadow: '0 0 16px #00000030',
 };
