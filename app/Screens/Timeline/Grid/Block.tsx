@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { blockControls } from './blockControls';
+import type { GridBlock, OnBlockAction } from './blocks';
+import { drawFace } from './face';
+import { hasCornerHandle } from './geometry';
+import type { BlockLook } from './useBlockLook';
+
+interface BlockProps {
+  block: GridBlock;
+  look: BlockLook;
+  running: boolean;
+  /** A moving copy stands in for it. */
+  away: boolean;
+  onAction: OnBlockAction;
+}
+
+const HANDLE_ROOM = 30;
+
+/** A day may draw hundreds of these, so it has no hook, gesture or animated style. */
+export const Block = memo(function Block({ block, look, running, away, onAction }: BlockProps) {
+  const { id, kind, box } = block;
+  const { styles, words } = look;
+  const tint = look.theme.tint(block.color);
+  const times = look.formats.span(block);
+  const face = drawFace(block, times, look);
+  const state = kind === 'open' ? running && words.running : words[kind];
+  return (
+    <View
+      {...blockControls(block, onAction, look.actions)}
+      role="button"
+      aria-label={[block.title || words.untitled, times, state].filter(Boolean).join(', ')}
+      testID={kind === 'event' ? 'event-block' : `block-${id}`}
+      style={[
+        face.style,
+        away && styles.away,
+        { left: box.x, top: box.y, width: box.width, height: box.height },
+        running && { boxShadow: `0 0 0 1.5px ${tint.solid}, 0 0 10px ${tint.solid}66` },
+      ]}
+    >
+      {face.words}
+      {kind === 'open' && box.width >= HANDLE_ROOM && (
+        <View
+          testID={`resize-${id}`}
+          style={[
+            hasCornerHandle(box) ? styles.cornerHandle : styles.handle,
+            { backgroundColor: tint.text },
+          ]}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,75 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Text } from 'react-native';
+
+import type { GridBlock } from './blocks';
+import { hasCornerHandle, type Size } from './geometry';
+import type { BlockLook } from './useBlockLook';
+
+/** What a block shows, at rest or on the move. */
+export interface Face extends Pick<GridBlock, 'kind' | 'title' | 'color'> {
+  box: Size;
+}
+
+const CALENDAR_GLYPH = `${String.fromCodePoint(Number(Ionicons.glyphMap['calendar-clear-outline']))} `;
+
+// In points at the usual text size.
+const LINE = 18;
+const NARROW_WIDTH = 110;
+const INLINE_DETAIL_WIDTH = 230;
+const TWO_LINES_HEIGHT = 38;
+const HALF_HOUR_HEIGHT = 48;
+
+/** A long block repeats its title, so that one is in view wherever the grid is scrolled. */
+const REPEAT_MINUTES = 180;
+
+/** The style and words of a block, fitted to its size. It is no component, to keep blocks cheap. */
+export function drawFace({ kind, title, color, box }: Face, detail: string, look: BlockLook) {
+  const { styles, theme, metrics } = look;
+  const tint = theme.tint(color);
+  const width = box.width / metrics.textScale;
+  const height = box.height / metrics.textScale;
+  const narrow = width < NARROW_WIDTH;
+  const roomy = width >= INLINE_DETAIL_WIDTH;
+  const inline = height < (roomy ? HALF_HOUR_HEIGHT : TWO_LINES_HEIGHT);
+  const detailed = inline ? roomy : !narrow;
+  const lines = inline ? 1 : Math.floor((height - 8) / LINE) - Number(detailed);
+  const repeatHeight = REPEAT_MINUTES * metrics.scale;
+
+  const words = [];
+  for (let top = 0; top === 0 || top + repeatHeight / 4 < box.height; top += repeatHeight) {
+    words.push(
+      <Text
+        key={top}
+        numberOfLines={Math.max(1, Math.min(lines, 8))}
+        style={[
+          styles.title,
+          narrow && styles.smallTitle,
+          inline && styles.inlineTitle,
+          kind === 'done' && styles.doneTitle,
+          top > 0 && [styles.repeatedTitle, { top }],
+        ]}
+      >
+        {kind === 'event' && !narrow && <Text style={styles.glyph}>{CALENDAR_GLYPH}</Text>}
+        {title || look.words.untitled}
+      </Text>,
+    );
+  }
+  if (detailed) {
+    const ink = kind === 'open' ? tint.text : theme.colors.secondary;
+    words.push(
+      <Text key="detail" numberOfLines={1} style={[styles.detail, { color: ink }]}>
+        {detail}
+      </Text>,
+    );
+  }
+
+  const style = [
+    styles.block,
+    inline && styles.inline,
+    narrow ? styles.narrow : kind === 'open' && hasCornerHandle(box) && styles.besideHandle,
+    kind !== 'event' && styles.striped,
+    kind === 'open' && { backgroundColor: tint.wash, borderColor: tint.solid },
+    kind === 'done' && { backgroundColor: tint.card, borderColor: tint.tile },
+  ];
+  return { style, words };
+}
