@@ -7,9 +7,10 @@ import { Linking } from 'react-native';
 import type { CalendarSource } from './CalendarSource';
 
 // Android returns only the events that lie wholly inside the range that it is asked for.
-const MARGIN_DAYS = 35;
+// This is five weeks, and a day for the difference between UTC and local days.
+const MARGIN_DAYS = 36;
 
-/** Android writes dates in the phone's own digits. Indic ones count from a code ending in 6, others from 0. */
+/** Android writes dates in the phone's own digits. An Indic zero is U+xxx6, any other U+xxx0. */
 const inAsciiDigits = (date: string) =>
   date.replace(/[^ -~]/g, (digit) => {
     const zero = /[\u0966-\u0def]/.test(digit) ? 6 : 0;
