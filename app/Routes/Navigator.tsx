@@ -19,6 +19,7 @@ import { dismissTopOverlay } from '@Stores/overlayStore';
 import type { StackParams } from '@Types/navigation';
 import { useEffect, useMemo } from 'react';
 
+import { STACKING } from './stacking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -53,7 +54,7 @@ export function Navigator() {
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'ios_from_right' }}>
+        <Stack.Navigator {...STACKING}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="TaskEditor" component={TaskEditor} />
           <Stack.Screen name="DoneTasks" component={DoneTasks} />
