@@ -12,6 +12,9 @@ export interface AppTextProps extends TextProps {
   color?: string;
 }
 
+// In a row, a browser would not let text be narrower than its longest word.
+const BREAKABLE = { minWidth: 0 };
+
 export function AppText({
   size = 16,
   weight = 'medium',
@@ -24,7 +27,13 @@ export function AppText({
   return (
     <Text
       {...rest}
-      style={[TYPE_SIZES[size], TYPE_WEIGHTS[weight], { color: color ?? colors[tone] }, style]}
+      style={[
+        BREAKABLE,
+        TYPE_SIZES[size],
+        TYPE_WEIGHTS[weight],
+        { color: color ?? colors[tone] },
+        style,
+      ]}
     />
   );
 }
