@@ -66,6 +66,8 @@ export function Sheet({ title, aside, tall = false, children }: SheetProps) {
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          // Room for over-dragging hangs below the window, and a browser would scroll down to it.
+          overDragResistanceFactor={0}
           enableContentPanningGesture={!tall}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
