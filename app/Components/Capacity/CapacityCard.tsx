@@ -2,6 +2,7 @@ import { RADIUS } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useCapacity } from '@Hooks/useCapacity';
+import { useWindow } from '@Hooks/useWindow';
 import { announce } from '@Services/announce';
 import type { Task } from '@Types/model';
 import type { Day } from '@Types/time';
@@ -15,6 +16,10 @@ import { CapacityBar } from './CapacityBar';
 import { CapacityNotes } from './CapacityNotes';
 
 const UNKNOWN = '–';
+
+// "Over by" stays beside the other figures, so a list below holds still as the card turns amber.
+const REMAINING_WIDTH = 108;
+const NARROW_WINDOW = 375;
 
 function Figure({ label, value, testID }: { label: string; value?: number; testID: string }) {
   const { t } = useTranslation();
@@ -49,6 +54,7 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useSheet();
+  const { width, textScale } = useWindow();
   const capacity = useCapacity(day, plan);
   const over = capacity !== null && capacity.remaining < 0;
   const minutes = Math.abs(capacity?.remaining ?? 0);
@@ -70,12 +76,17 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
           value={capacity?.planned}
           testID={`${testID}-planned`}
         />
-        <View style={styles.remaining}>
+        <View style={[styles.remaining, { flexBasis: REMAINING_WIDTH * textScale }]}>
           <AppText size={12} tone="secondary">
             {t('capacity.remaining')}
           </AppText>
           {over ? (
-            <AppText size={20} tone="warningText" testID={`${testID}-remaining`}>
+            <AppText
+              size={width < NARROW_WINDOW * textScale ? 16 : 20}
+              tone="warningText"
+              style={styles.overBy}
+              testID={`${testID}-remaining`}
+            >
               {t('capacity.overBy', { minutes })}
             </AppText>
           ) : (
@@ -116,5 +127,6 @@ const useSheet = themedStyles((colors) => ({
     minHeight: 54,
   },
   amount: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  overBy: { textAlign: 'right' },
   remaining: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 }));

@@ -23,10 +23,11 @@ export function CapacityNotes({ day, plan, meetings }: CapacityNotesProps) {
   const minute = useMinuteOn(day);
   const failed = useCalendarStore((state) => state.failed);
   const spare = events && minute !== null ? spareFrom(minute, settings, events.timed, plan) : null;
-  if (!failed && meetings === 0 && spare === null) return null;
+  const calendarIsQuiet = !failed && meetings === 0;
+  if (calendarIsQuiet && spare === null) return null;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, calendarIsQuiet && styles.atEnd]}>
       {failed && (
         <AppText size={12} tone="warningText">
           {t('capacity.eventsMissing')}
@@ -38,7 +39,7 @@ export function CapacityNotes({ day, plan, meetings }: CapacityNotesProps) {
         </AppText>
       )}
       {spare !== null && (
-        <AppText size={12} tone={spare < 0 ? 'warningText' : 'successText'} style={styles.fromNow}>
+        <AppText size={12} tone={spare < 0 ? 'warningText' : 'successText'}>
           {t(spare < 0 ? 'capacity.short' : 'capacity.spare', { minutes: Math.abs(spare) })}
         </AppText>
       )}
@@ -47,6 +48,6 @@ export function CapacityNotes({ day, plan, meetings }: CapacityNotesProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  fromNow: { marginLeft: 'auto' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  atEnd: { justifyContent: 'flex-end' },
 });

@@ -8,9 +8,9 @@ const day = (offset: number) => `day-${addDays(TODAY, offset)}`;
 const withTasks = (tasks) => ({ ...SAMPLE, data: { ...SAMPLE.data, tasks } });
 
 const CAUGHT_UP = withTasks(SAMPLE.data.tasks.filter(({ id }) => id !== 'estimate'));
-const BEHIND = withTasks(
-  SAMPLE.data.tasks.map((task) => ({ plannedDate: addDays(TODAY, -1), ...task })),
-);
+const backlogOn = (plannedDate) =>
+  withTasks(SAMPLE.data.tasks.map((task) => ({ plannedDate, ...task })));
+const BEHIND = backlogOn(addDays(TODAY, -1));
 
 export const todayScenes: Scene[] = [
   { name: 'today', scenario: CAUGHT_UP },
@@ -31,8 +31,8 @@ export const todayScenes: Scene[] = [
   { name: 'today-over', steps: [day(1)] },
   {
     name: 'today-choose-what-to-move',
-    scenario: BEHIND,
-    steps: ['carry-over-all', 'lighten-day', 'select-contract'],
+    scenario: backlogOn(TODAY),
+    steps: ['lighten-day', 'select-contract'],
   },
   { name: 'today-jump', steps: ['jump-to-date'] },
   { name: 'today-task-menu', steps: ['menu-pricing'] },
