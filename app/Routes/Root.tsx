@@ -2,17 +2,23 @@ import { ICON_FONT } from '@Components/Icon';
 import { ToastHost } from '@Components/ToastHost';
 import { FONT_FILES } from '@Components/typography';
 import { Themed } from '@Contexts/ThemeContext';
+import { Fault } from '@Screens/Fault/Fault';
+import { startOver } from '@Services/storageAccess';
+import { type OpenFault, openFaultOf } from '@Storage/openFaults';
 import type { AppServices } from '@Stores/services';
 import { startSession, useSessionStore, watchSession } from '@Stores/session';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from './CrashBoundary';
 import { Navigator } from './Navigator';
 
 void SplashScreen.preventAutoHideAsync();
+
+type Outcome = 'open' | OpenFault;
 
 function Session() {
   const count = useSessionStore((session) => session.count);
@@ -20,15 +26,30 @@ function Session() {
   return <Navigator key={count} />;
 }
 
+function Started({ outcome, onRetry }: { outcome: Outcome; onRetry(): void }) {
+  if (outcome !== 'open') return <Fault kind={outcome} onRetry={onRetry} />;
+  return (
+    <CrashBoundary fallback={<Fault kind="crashed" onRetry={onRetry} />}>
+      <Session />
+    </CrashBoundary>
+  );
+}
+
 /** The whole app, on the services that it is handed. */
 export function Root({ services }: { services: AppServices }) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
-  const [started, setStarted] = useState(false);
-  const ready = started && (fontsLoaded || fontError !== null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const ready = outcome !== null && (fontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    void startSession(services).then(() => setStarted(true));
+  const start = useCallback(() => {
+    setOutcome(null);
+    startSession(services).then(
+      () => setOutcome('open'),
+      (error) => setOutcome(openFaultOf(error)),
+    );
   }, [services]);
+
+  useEffect(start, [start]);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -38,7 +59,7 @@ export function Root({ services }: { services: AppServices }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Themed>
-          {ready && <Session />}
+          {ready && <Started outcome={outcome} onRetry={() => startOver(start)} />}
           <ToastHost />
         </Themed>
       </SafeAreaProvider>

@@ -19,12 +19,21 @@ export const SAMPLE = sampleDay(TODAY);
 
 const ANIMATIONS_MS = 500;
 
+/** With no settings to read, a fault's screen follows the device. React logs a crash that it catches. */
+function expectFault({ fault, language }) {
+  if (language && language !== 'system')
+    Object.defineProperty(navigator, 'languages', { value: [language] });
+  if (fault === 'crashed') console.error = () => undefined;
+}
+
 export async function playScene(
   page: Page,
   { scenario = SAMPLE, steps = [] }: Scene,
   settings: Partial<Settings>,
 ) {
   const data = { ...scenario.data, settings: { ...scenario.data?.settings, ...settings } };
+  const { fault } = scenario;
+  if (fault) await page.addInitScript(expectFault, { fault, language: settings.language });
   await openApp(page, { storage: 'memory', ...scenario, data });
   for (const step of steps) {
     if (typeof step === 'string')

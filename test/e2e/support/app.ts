@@ -29,7 +29,8 @@ export async function openApp(
     globalThis.daymasonScenario = given;
   }, scenario);
   await page.goto('/');
-  await expect(page.getByTestId('tab-today')).toBeVisible({ timeout: 60_000 });
+  const firstScreen = scenario.fault ? `fault-${scenario.fault}` : 'tab-today';
+  await expect(page.getByTestId(firstScreen)).toBeVisible({ timeout: 60_000 });
 }
 
 export const openTab = (page: Page, tab: string) => page.getByTestId(`tab-${tab}`).tap();

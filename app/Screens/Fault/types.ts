@@ -1,0 +1,3 @@
+import type { OpenFault } from '@Storage/openFaults';
+
+export type FaultKind = OpenFault | 'crashed';
