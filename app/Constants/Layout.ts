@@ -9,6 +9,9 @@ export const RADIUS = { block: 10, tile: 12, card: 15, sheet: 20, tabBar: 30, pi
 /** Windows at least this wide get two panes. */
 export const WIDE_WINDOW = 720;
 
+/** Text scaled beyond this needs more room than small fixed shapes give it. */
+export const LARGE_TEXT = 1.3;
+
 /** A single column is centred, and no wider than this. */
 export const COLUMN_WIDTH = 640;
 
