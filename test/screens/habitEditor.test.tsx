@@ -85,6 +85,22 @@ test('an edit that lowers a streak asks once, with both numbers, and keeps the c
   expect((await app.stored()).habitChecks).toHaveLength(5);
 });
 
+test.each([
+  [['Friday'], [1, 2, 3, 4]],
+  [
+    ['Friday', 'Monday', 'Friday'],
+    [2, 3, 4, 5],
+  ],
+])('taps on %j leave the days %j', async (taps, weekdays) => {
+  const app = await openExisting();
+  for (const day of taps) await press(day, 'checkbox');
+  await press('Weekly', 'radio');
+  await press('Daily', 'radio');
+  await press('Save');
+  await press('Save anyway');
+  expect((await app.stored()).habits).toMatchObject([{ cadence: 'daily', weekdays }]);
+});
+
 test('a new name is saved without a question, and alone', async () => {
   const app = await openExisting();
   await type('Name', 'Stroll');

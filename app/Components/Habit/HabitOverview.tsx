@@ -4,7 +4,7 @@ import type { HabitLog } from '@Planning/habits';
 import { useNavigation } from '@react-navigation/native';
 import { deleteHabit, setHabitArchived } from '@Stores/habitActions';
 import type { Day } from '@Types/time';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -52,7 +52,16 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [month, setMonth] = useState<Day>();
-  const { id, name, archived } = log.habit;
+  const scroller = useRef<ScrollView>(null);
+  const gridTop = useRef(0);
+  const { id, name, color, archived } = log.habit;
+  const tint = useTheme().tint(color);
+  const ownScreen = onLeave !== undefined;
+
+  const showMonth = useCallback((chosen: Day) => {
+    setMonth(chosen);
+    scroller.current?.scrollTo({ y: gridTop.current });
+  }, []);
 
   const askToDelete = async () => {
     const count = log.days.length;
@@ -72,7 +81,9 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
   return (
     <>
       <PageHeader
-        back={onLeave !== undefined}
+        back={ownScreen}
+        title={ownScreen ? undefined : name}
+        color={tint.text}
         right={
           <IconButton
             bare
@@ -84,11 +95,13 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
           />
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Emblem log={log} />
-        <HabitFigures log={log} />
+      <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+        <View onLayout={({ nativeEvent }) => (gridTop.current = nativeEvent.layout.height)}>
+          {ownScreen && <Emblem log={log} />}
+          <HabitFigures log={log} />
+        </View>
         <MonthGrid log={log} month={month ?? log.today} onMonthChange={setMonth} />
-        <YearMap log={log} onChooseMonth={setMonth} />
+        <YearMap log={log} onChooseMonth={showMonth} />
       </ScrollView>
       <ButtonRow style={styles.buttons}>
         <Button
@@ -108,8 +121,8 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  emblem: { alignItems: 'center', gap: 2, marginBottom: 6 },
+  content: { gap: CARD_GAP, paddingHorizontal: GUTTER },
+  emblem: { alignItems: 'center', gap: 2, marginVertical: GUTTER },
   flame: {
     width: 76,
     height: 76,
@@ -119,5 +132,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   centred: { maxWidth: '100%', textAlign: 'center' },
-  buttons: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  buttons: { padding: GUTTER, paddingTop: CARD_GAP },
 });

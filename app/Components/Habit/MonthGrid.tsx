@@ -1,4 +1,4 @@
-import { GUTTER, RADIUS, TARGET } from '@Constants/Layout';
+import { GUTTER, LARGE_TEXT, RADIUS, TARGET } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useWindow } from '@Hooks/useWindow';
@@ -48,7 +48,7 @@ export function MonthGrid({ log, month, onMonthChange }: MonthGridProps) {
                   testID={`disc-${day}`}
                   cx={centre(column, 7)}
                   cy={centre(row, weeks.length)}
-                  r={(textScale > 1.3 ? 21.5 : 20) - (mark === 'extra' ? 1 : 0)}
+                  r={(textScale > LARGE_TEXT ? 21.5 : 20) - (mark === 'extra' ? 1 : 0)}
                   fill={looks[mark].fill}
                   stroke={looks[mark].ring}
                   strokeWidth={2}

@@ -1,4 +1,4 @@
-import { RADIUS } from '@Constants/Layout';
+import { LARGE_TEXT, RADIUS } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useWindow } from '@Hooks/useWindow';
@@ -25,7 +25,7 @@ export const YearMap = memo(function YearMap({ log, onChooseMonth }: YearMapProp
   const { t } = useTranslation();
   const styles = useSheet();
   const tint = useTheme().tint(log.habit.color);
-  const perRow = useWindow().textScale > 1.3 ? 3 : 6;
+  const perRow = useWindow().textScale > LARGE_TEXT ? 3 : 6;
   const first = startOfMonth(log.today, 1 - MONTHS);
   const rows = Array.from({ length: MONTHS / perRow }, (_, row) =>
     Array.from({ length: perRow }, (_, column) => startOfMonth(first, row * perRow + column)),

@@ -5,7 +5,7 @@ import { daysAgo, walking } from '../../support/habits';
 import { SAMPLE, type Scene } from './scene';
 
 const scrollTo = (testID: string) => (page: Page) =>
-  page.getByTestId(testID).evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  page.getByTestId(testID).evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 const WITH_ARCHIVE = {
   data: {

@@ -1,4 +1,5 @@
 import { AppText } from '@Components/AppText';
+import { ChoiceTile } from '@Components/Controls/ChoiceTile';
 import { Field } from '@Components/Forms/Field';
 import { CARD_GAP } from '@Constants/Layout';
 import type { Tint } from '@Constants/Theme';
@@ -11,8 +12,6 @@ import type { HabitFields } from '@Types/model';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { ChoiceTile } from './ChoiceTile';
 
 interface CadenceProps {
   control: Control<HabitFields>;
@@ -43,6 +42,7 @@ function WeekdaysField({ control, tint }: CadenceProps) {
           <ChoiceTile
             key={weekday}
             role="checkbox"
+            size={14}
             title={formats.weekday(weekday, 'short')}
             label={formats.weekday(weekday, 'long')}
             testID={`habit-weekday-${weekday}`}

@@ -3,25 +3,29 @@ import { ButtonRow } from '@Components/Controls/ButtonRow';
 import { ColorField } from '@Components/Forms/ColorField';
 import { TextField } from '@Components/Forms/TextField';
 import { PageHeader } from '@Components/Layout/PageHeader';
-import { GUTTER } from '@Constants/Layout';
+import { CARD_GAP, GUTTER } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import type { HabitLog } from '@Planning/habits';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { useHabitForm } from '../hooks/useHabitForm';
 import { CadenceFields } from './CadenceFields';
 
 export function HabitForm({ log }: { log?: HabitLog }) {
   const { t } = useTranslation();
-  const { control, save } = useHabitForm(log);
+  const { control, scroller, save } = useHabitForm(log);
   const { field: color } = useController({ control, name: 'color' });
   const tint = useTheme().tint(color.value);
   return (
     <>
       <PageHeader back title={t(log ? 'habit.edit' : 'habit.new')} color={tint.text} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
         <TextField
           control={control}
           name="name"
@@ -31,12 +35,14 @@ export function HabitForm({ log }: { log?: HabitLog }) {
           autoFocus={!log}
           returnKeyType="done"
           testID="habit-name"
+          // On a phone, this key puts the keyboard away to show the other fields.
+          onSubmitEditing={Platform.OS === 'web' ? save : undefined}
         />
         <ColorField value={color.value} onChange={color.onChange} />
         <CadenceFields control={control} tint={tint} />
       </ScrollView>
       <ButtonRow style={styles.buttons}>
-        <Button title={t('common.save')} testID="habit-save" onPress={() => void save()} />
+        <Button title={t('common.save')} testID="habit-save" onPress={save} />
       </ButtonRow>
     </>
   );
@@ -44,5 +50,5 @@ export function HabitForm({ log }: { log?: HabitLog }) {
 
 const styles = StyleSheet.create({
   fields: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  buttons: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  buttons: { padding: GUTTER, paddingTop: CARD_GAP },
 });

@@ -1,5 +1,5 @@
 import { freshColor } from '@Components/Forms/ColorField';
-import { useScreenGuard } from '@Components/Forms/discardGuard';
+import { useEditorForm } from '@Components/Forms/useEditorForm';
 import { confirm } from '@Components/Overlays/confirm';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { i18n } from '@Locales/i18n';
@@ -10,8 +10,7 @@ import { useDataStore } from '@Stores/dataStore';
 import { createHabit, updateHabit } from '@Stores/habitActions';
 import type { HabitFields } from '@Types/model';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 
 /** Whether the edit may be saved: it lowers no streak, or the user has seen both numbers. */
 async function mayEdit(log: HabitLog, fields: HabitFields): Promise<boolean> {
@@ -33,15 +32,14 @@ async function mayEdit(log: HabitLog, fields: HabitFields): Promise<boolean> {
 /** Without a log, it makes a habit. */
 export function useHabitForm(log?: HabitLog) {
   const [newId] = useState(randomUUID);
-  const saving = useRef(false);
-  const { control, handleSubmit, formState } = useForm<HabitFields>({
-    resolver: zodResolver(habitFieldRules),
-    defaultValues: log
-      ? habitFieldRules.parse(log.habit)
-      : { ...BLANK_HABIT, color: freshColor(useDataStore.getState().habits) },
-  });
-  const { isDirty, dirtyFields } = formState;
-  const leave = useScreenGuard(isDirty);
+  const defaultValues = log
+    ? habitFieldRules.parse(log.habit)
+    : { ...BLANK_HABIT, color: freshColor(useDataStore.getState().habits) };
+  const { form, scroller, submit } = useEditorForm<HabitFields>(
+    { resolver: zodResolver(habitFieldRules), defaultValues },
+    ['name'],
+  );
+  const { dirtyFields } = form.formState;
 
   const store = async (fields: HabitFields) => {
     if (!log) return createHabit(newId, fields);
@@ -49,13 +47,5 @@ export function useHabitForm(log?: HabitLog) {
     return (await mayEdit(log, fields)) && updateHabit(log.habit.id, Object.fromEntries(changed));
   };
 
-  const save = handleSubmit(async (fields) => {
-    // A double tap would ask about the streak twice.
-    if (saving.current) return;
-    saving.current = true;
-    if (await store(fields)) leave();
-    else saving.current = false;
-  });
-
-  return { control, save };
+  return { control: form.control, scroller, save: () => submit(store) };
 }

@@ -1,5 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { markColors } from '@Components/Habit/markColors';
+import { LARGE_TEXT } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { useFormats } from '@Hooks/useFormats';
 import { useWindow } from '@Hooks/useWindow';
@@ -7,14 +8,17 @@ import { weekdayOf, weekOf } from '@Planning/days';
 import { type HabitLog, markOf } from '@Planning/habits';
 import { StyleSheet, View } from 'react-native';
 
-// Seven of the large ones still fit a card on the narrowest phone.
-const DISC = { plain: { side: 28, gap: 5 }, large: { side: 36, gap: 2 } };
+/** Large text gets a line to itself; otherwise the discs leave room for the week's progress. */
+function discSize({ width, textScale }: ReturnType<typeof useWindow>) {
+  if (textScale > LARGE_TEXT) return { side: 36, gap: 2 };
+  return width < 390 ? { side: 26, gap: 4 } : { side: 28, gap: 5 };
+}
 
 /** This week's seven days, with a dot under today. */
 export function WeekDiscs({ log }: { log: HabitLog }) {
   const formats = useFormats();
   const looks = markColors(useTheme(), log.habit.color);
-  const { side, gap } = DISC[useWindow().textScale > 1.3 ? 'large' : 'plain'];
+  const { side, gap } = discSize(useWindow());
   return (
     <View aria-hidden style={[styles.week, { gap }]}>
       {weekOf(log.today, log.weekStart).map((day) => {

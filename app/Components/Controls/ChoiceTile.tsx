@@ -1,18 +1,20 @@
-import { AppText } from '@Components/AppText';
-import { Touchable, type TouchableProps } from '@Components/Controls/Touchable';
 import { RADIUS } from '@Constants/Layout';
 import type { Tint } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/themedStyles';
+
+import { AppText, type AppTextProps } from '../AppText';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChoiceTileProps extends Omit<TouchableProps, 'label' | 'children'> {
   title: string;
   label?: string;
   chosen: boolean;
   tint: Tint;
+  size?: AppTextProps['size'];
 }
 
 /** A radio button, unless it is given another role. */
-export function ChoiceTile({ title, chosen, tint, style, ...rest }: ChoiceTileProps) {
+export function ChoiceTile({ title, chosen, tint, size, style, ...rest }: ChoiceTileProps) {
   const marked = chosen && { backgroundColor: tint.wash, borderColor: tint.text };
   return (
     <Touchable
@@ -22,7 +24,7 @@ export function ChoiceTile({ title, chosen, tint, style, ...rest }: ChoiceTilePr
       {...rest}
       style={[useSheet().tile, marked, style]}
     >
-      <AppText size={14} color={chosen ? tint.text : undefined}>
+      <AppText size={size} color={chosen ? tint.text : undefined}>
         {title}
       </AppText>
     </Touchable>
