@@ -3,7 +3,7 @@ import { useFormats } from '@Hooks/useFormats';
 import SystemPicker from '@react-native-community/datetimepicker';
 import type { Day } from '@Types/time';
 
-import { dateOfDay, dayOfDate, PICKER_ZONE } from './pickerDates';
+import { dateOfDay, dayOfDate } from './pickerDates';
 import type { ChooserProps } from './types';
 
 export function DayChooser({ value, onChange }: ChooserProps<Day>) {
@@ -14,7 +14,7 @@ export function DayChooser({ value, onChange }: ChooserProps<Day>) {
       mode="date"
       display="inline"
       locale={useFormats().locale}
-      timeZoneName={PICKER_ZONE}
+      style={{ alignSelf: 'center' }}
       themeVariant={scheme}
       accentColor={colors.actionText}
       value={dateOfDay(value)}

@@ -8,6 +8,8 @@ import { Field } from '../Forms/Field';
 import { TYPE_SIZES, TYPE_WEIGHTS } from '../typography';
 import type { ChooserProps } from './types';
 
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
 function Wheel({
   label,
   names,
@@ -50,13 +52,15 @@ export function TimeChooser({ value, onChange }: ChooserProps<number>) {
     <View style={styles.row}>
       <Wheel
         label={t('day.hour')}
-        names={Array.from({ length: 24 }, (_, each) => formats.hour(each))}
+        names={Array.from({ length: 24 }, (_, each) =>
+          formats.uses24HourClock ? twoDigits(each) : formats.hour(each),
+        )}
         value={hour}
         onChange={(next) => onChange(next * 60 + minute)}
       />
       <Wheel
         label={t('day.minute')}
-        names={Array.from({ length: 60 }, (_, each) => String(each).padStart(2, '0'))}
+        names={Array.from({ length: 60 }, (_, each) => twoDigits(each))}
         value={minute}
         onChange={(next) => onChange(hour * 60 + next)}
       />

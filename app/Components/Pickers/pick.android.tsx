@@ -1,24 +1,36 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import {
+  type AndroidNativeProps,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { useDataStore } from '@Stores/dataStore';
 import { currentFormats } from '@Stores/localeStore';
 
-import { dateOfDay, dateOfMinute, dayOfDate, minuteOfDate, PICKER_ZONE } from './pickerDates';
+import { CLOCK_ZONE, dateOfDay, dateOfMinute, dayOfDate, minuteOfDate } from './pickerDates';
 import type { Pickers } from './types';
 
-const ask = <Value,>(mode: 'date' | 'time', value: Date, read: (date: Date) => Value) =>
+const ask = <Value,>(read: (date: Date) => Value, options: AndroidNativeProps) =>
   new Promise<Value | null>((resolve) =>
     DateTimePickerAndroid.open({
-      mode,
-      value,
-      timeZoneName: PICKER_ZONE,
-      is24Hour: currentFormats().uses24HourClock,
-      firstDayOfWeek: useDataStore.getState().settings.weekStart,
+      ...options,
       onValueChange: (_, date) => resolve(read(date)),
       onDismiss: () => resolve(null),
+      // It cannot open while the app has no activity.
+      onError: () => resolve(null),
     }),
   );
 
 export const pick: Pickers = {
-  day: (_, initial) => ask('date', dateOfDay(initial), dayOfDate),
-  time: (_, initial) => ask('time', dateOfMinute(initial), minuteOfDate),
+  day: (_, initial) =>
+    ask(dayOfDate, {
+      mode: 'date',
+      value: dateOfDay(initial),
+      firstDayOfWeek: useDataStore.getState().settings.weekStart,
+    }),
+  time: (_, initial) =>
+    ask(minuteOfDate, {
+      mode: 'time',
+      value: dateOfMinute(initial),
+      timeZoneName: CLOCK_ZONE,
+      is24Hour: currentFormats().uses24HourClock,
+    }),
 };
