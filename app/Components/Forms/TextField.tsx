@@ -16,13 +16,19 @@ interface TextFieldProps<Values extends FieldValues> extends InputProps {
   ref?: RefObject<TextInput | null>;
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  /** One line of text that wraps, so that all of it can be read. */
+  wraps?: boolean;
 }
+
+// `submitBehavior` would say the same, but not in a browser.
+const WRAPPING = { multiline: true, blurOnSubmit: true };
 
 /** A form's text field. It keeps its own text, so give it a new `key` after resetting the form. */
 export function TextField<Values extends FieldValues>({
   control,
   name,
   ref,
+  wraps,
   ...input
 }: TextFieldProps<Values>) {
   const styles = useSheet();
@@ -31,12 +37,13 @@ export function TextField<Values extends FieldValues>({
     <Field label={input.label} error={fieldState.error?.message}>
       <Input
         {...input}
+        {...(wraps && WRAPPING)}
         ref={(element) => {
           if (ref) ref.current = element;
           field.ref(element);
         }}
         defaultValue={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) => field.onChange(wraps ? text.replace(/[\r\n]+/g, ' ') : text)}
         onBlur={field.onBlur}
         aria-invalid={fieldState.invalid}
         style={[styles.box, input.multiline && styles.tall, fieldState.invalid && styles.invalid]}

@@ -6,7 +6,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const HOLD_MS = 280;
-const NUDGE = 4;
+/** Less than this is a shaky press, and not a drag. */
+export const NUDGE = 4;
 const HANDLE_STRIP = { right: 0, width: TARGET + 10 };
 
 interface LiftOptions {

@@ -4,7 +4,7 @@ import { use, useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { EdgeScrollContext } from './ReorderScrollView';
-import { useLift } from './useLift';
+import { NUDGE, useLift } from './useLift';
 
 // A stalled frame must not throw the list far.
 const LONGEST_FRAME_MS = 50;
@@ -72,6 +72,8 @@ export function useReorderDrag({ measure, onMove, ...options }: DragOptions) {
       inHand.current = null;
       setLifted(null);
       if (!item || !pulled) return;
+      // A slow click is still a click.
+      claimed.current = Math.hypot(pulled.x, pulled.y) >= NUDGE;
       onMove(item.from, nearestIndex(item.landings, carriedTo(item, pulled, scrolled.get())));
     },
     [onMove, scrolled],

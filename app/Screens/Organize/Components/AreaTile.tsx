@@ -18,9 +18,7 @@ export function AreaTile({ area, grip }: { area: Group; grip: Grip }) {
   const styles = useSheet();
   const { solid, text, card } = useTheme().tint(area.color);
   const discSize = 18 + 26 * useWindow().textScale;
-  const count = useDataStore(
-    (data) => projectsIn(data.projects, area.id).filter(({ archived }) => !archived).length,
-  );
+  const count = useDataStore((data) => projectsIn(data.projects, area.id).length);
   const { facts, link } = useGroupLink(
     'areas',
     area,

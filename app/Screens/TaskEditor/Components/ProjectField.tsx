@@ -18,7 +18,7 @@ export function ProjectField() {
   const project = useProject(value);
   const area = useDataStore((data) => data.areas.find(({ id }) => id === project?.areaId));
   const name = project?.name ?? t('common.inbox');
-  const shown = project?.archived ? t('editor.archivedProject', { name }) : name;
+  const shown = project?.archived ? t('backlog.archived', { name }) : name;
   return (
     <ChoiceBox
       label={t('editor.project')}

@@ -55,10 +55,11 @@ export function TaskForm({
         contentContainerStyle={styles.fields}
       >
         <TextField
-          key={titleKey}
+          key={`title:${titleKey}`}
           {...titleInput}
           control={control}
           name="title"
+          wraps
           label={t('editor.title')}
           placeholder={t('editor.titlePrompt')}
           size={18}
@@ -67,7 +68,7 @@ export function TaskForm({
           // On a phone, this key puts the keyboard away to show the other fields.
           onSubmitEditing={Platform.OS === 'web' ? onSave : undefined}
         />
-        <FormProvider key={taskId} {...form}>
+        <FormProvider key={`task:${taskId}`} {...form}>
           <TextField multiline control={control} name="notes" label={t('editor.notes')} />
           <ProjectField />
           <TagsField />
