@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CROWDED } from './organize';
+import { CROWDED } from '../../support/crowded';
 import { SAMPLE, type Scene } from './scene';
 
 const NEW_TASK = ['tab-backlog', 'backlog-add'];
@@ -50,7 +50,7 @@ export const editorScenes: Scene[] = [
   {
     name: 'editor-crowded',
     scenario: CROWDED,
-    steps: ['tab-backlog', tapCard('backlog-task-full')],
+    steps: ['tab-backlog', tapCard('backlog-task-long')],
   },
   { name: 'editor-many-tags', scenario: CROWDED, steps: NEW_TASK },
   { name: 'editor-done', steps: ['tab-backlog', 'open-done-tasks', tapCard('done-task-footer')] },
