@@ -1,11 +1,12 @@
 import { DURATION } from '@Constants/Layout';
-import { ignoreReleaseClick } from '@Services/releaseClick';
 import { stepDay } from '@Stores/dayStore';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { PointerClaim } from '../Reorder/PointerClaim';
 
 const TURN_DISTANCE = 60;
 const FOLLOW = 0.3;
@@ -24,6 +25,10 @@ interface DaySwipeProps {
 /** A sideways swipe on its children changes the selected day. */
 export function DaySwipe({ name, days = 1, style = styles.fill, children }: DaySwipeProps) {
   const shift = useSharedValue(0);
+  const claimed = useRef(false);
+  const claim = useCallback(() => {
+    claimed.current = true;
+  }, []);
   const swipe = useMemo(
     () =>
       Gesture.Pan()
@@ -32,7 +37,7 @@ export function DaySwipe({ name, days = 1, style = styles.fill, children }: DayS
         .failOffsetY([-15, 15])
         .onStart(() => {
           'worklet';
-          scheduleOnRN(ignoreReleaseClick);
+          scheduleOnRN(claim);
         })
         .onUpdate(({ translationX }) => {
           'worklet';
@@ -48,14 +53,16 @@ export function DaySwipe({ name, days = 1, style = styles.fill, children }: DayS
           }
           shift.set(withTiming(0, { duration: DURATION.change }));
         }),
-    [name, days, shift],
+    [name, days, shift, claim],
   );
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={[styles.clip, style]}>
-        <Animated.View style={[styles.content, shifted]}>{children}</Animated.View>
+        <PointerClaim fill claimed={claimed}>
+          <Animated.View style={[styles.content, shifted]}>{children}</Animated.View>
+        </PointerClaim>
       </View>
     </GestureDetector>
   );
