@@ -1,11 +1,12 @@
 import { PALETTES } from '@Constants/Palette';
 
+import { EMPTY_TABS } from '../support/emptyTabs';
 import { TODAY } from '../support/moment';
 import { THREE_PLANNED, THREE_TASKS } from '../support/threeTasks';
 import { SAMPLE } from './scenes/scene';
-import { button, expect, openApp, test } from './support/app';
+import { button, expect, openApp, openTab, test } from './support/app';
 import { centreOf, pointerOn, POINTERS } from './support/pointer';
-import { TABLET } from './support/windows';
+import { PHONE, TABLET } from './support/windows';
 
 const figures = (page) => page.getByTestId(/^capacity-(available|planned|remaining)$/);
 const shownDay = (page) => page.getByTestId('selected-day');
@@ -28,6 +29,14 @@ async function addFromBacklog(page, ...titles) {
   for (const title of titles) await page.getByRole('checkbox', { name: `${title},` }).tap();
   await button(page, /^Add to plan/).tap();
 }
+
+test('acceptance check 1: every tab of a fresh install shows its empty state', async ({ page }) => {
+  await openApp(page);
+  for (const [tab, title] of EMPTY_TABS) {
+    await openTab(page, tab);
+    await expect(page.getByText(title)).toBeInViewport();
+  }
+});
 
 test('acceptance check 2: three tasks added to today leave 300 of 480 minutes', async ({
   page,
@@ -124,6 +133,22 @@ test('yesterday is carried over in one tap, and Undo takes it back', async ({ pa
   await expect(page.getByText('3 missed tasks')).toBeVisible();
   await expect(figures(page)).toHaveText(['540', '0', '540']);
 });
+
+for (const [device, size] of Object.entries({ phone: PHONE, tablet: TABLET })) {
+  test(`on a ${device}, the toast covers neither the tray nor the tab bar`, async ({ page }) => {
+    await page.setViewportSize(size);
+    // Too long for the day, which gives the tallest toast.
+    await openApp(page, {
+      data: { tasks: [30, 720].map((estimateMin) => ({ estimateMin, plannedDate: TODAY })) },
+    });
+    await openTab(page, 'timeline');
+    await page.getByTestId('fit-gaps').tap();
+    const toast = await page.getByTestId('toast').filter({ hasText: 'did not fit' }).boundingBox();
+    for (const below of ['timeline-tray', 'tab-timeline']) {
+      expect(toast.y + toast.height).toBeLessThan((await page.getByTestId(below).boundingBox()).y);
+    }
+  });
+}
 
 test('the habits count leads down to the habits', async ({ page }) => {
   await openApp(page, SAMPLE);

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { sampleDay } from '../../dev/sampleDay';
-import { launch, press, settle } from '../support/launch';
+import { launch, press, settle, type } from '../support/launch';
 import { TODAY } from '../support/moment';
 import { barIsAmber, chooseInMenu, figuresOf, titlesInPlan } from '../support/todayScreen';
 
@@ -44,6 +44,16 @@ describe('the plan', () => {
     expect(figuresOf()).toEqual(['420', '180', '240']);
     await press('Complete Sketch pricing page', 'checkbox');
     expect(figuresOf()).toEqual(['420', '240', '180']);
+  });
+
+  test('"+" makes a task for the day on screen', async () => {
+    const app = await launch();
+    await press(/^Saturday/, 'radio');
+    await press('New task');
+    await type('Title', 'Mow the lawn');
+    await press('Save');
+    expect(titlesInPlan()).toEqual(['Mow the lawn']);
+    expect((await app.stored()).tasks).toMatchObject([{ plannedDate: '2027-01-09' }]);
   });
 
   test('the menu reorders, duplicates, moves and unplans', async () => {
