@@ -22,6 +22,15 @@ async function downloadBackup(page: Page) {
   return readFile(await download.path(), 'utf8');
 }
 
+/** The database and its journals, as the browser keeps them. */
+async function storedBytes(folder?: FileSystemDirectoryHandle): Promise<string> {
+  let text = '';
+  for await (const entry of (folder ?? (await navigator.storage.getDirectory())).values()) {
+    text += await (entry.kind === 'file' ? (await entry.getFile()).text() : storedBytes(entry));
+  }
+  return text;
+}
+
 const undated = (text: string) => text.replace(/"(savedAt|lastBackupAt)": ".*"/g, '');
 
 test('a downloaded backup brings everything back after an erase', async ({ page }) => {
@@ -32,9 +41,11 @@ test('a downloaded backup brings everything back after an erase', async ({ page 
   expect(saved).toContain('"title": "Write launch post"');
   expect(saved).not.toContain('Design review');
 
+  expect(await page.evaluate(storedBytes)).toMatch(/launch post/i);
   await button(page, /^Erase all data/).tap();
   await button(page, 'Erase everything').tap();
   await expect(planned).toHaveText('0');
+  expect(await page.evaluate(storedBytes)).not.toMatch(/launch post/i);
   await page.reload();
   await expect(planned).toHaveText('0');
 

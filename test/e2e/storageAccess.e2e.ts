@@ -8,7 +8,7 @@ test('a second tab says so, and takes over once the first has closed', async ({
   await openApp(page, SAMPLE);
   const second = await context.newPage();
   await second.goto('/');
-  const notice = second.getByRole('heading', { name: 'Daymason is open in another tab' });
+  const notice = second.getByRole('heading', { name: 'Daymason is open elsewhere' });
   await expect(notice).toBeVisible();
   await Promise.all([second.waitForEvent('load'), button(second, 'Retry').tap()]);
   await expect(notice).toBeVisible();
@@ -31,8 +31,11 @@ test('Retry works after the database itself has failed to open', async ({ page, 
   await second.goto('/');
   await expect(second.getByRole('heading', { name: "Couldn't open your data" })).toBeVisible();
   await page.close();
-  await button(second, 'Retry').tap();
-  await expect(second.getByTestId('capacity-available')).toHaveText('540');
+  // Nothing tells when a closed page has let go of its files.
+  await expect(async () => {
+    if (await button(second, 'Retry').isVisible()) await button(second, 'Retry').tap();
+    await expect(second.getByTestId('capacity-available')).toHaveText('540');
+  }).toPass();
 });
 
 test('the browser is asked to keep the storage', async ({ page }) => {

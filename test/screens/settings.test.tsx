@@ -33,7 +33,7 @@ async function setTime(field: RegExp, hour: number) {
 test('it gives the version, the privacy statement and the way to a new phone', async () => {
   await launchInSettings();
   expect(screen.getByText('Daymason version 4.5.6')).toBeOnTheScreen();
-  expect(screen.getByText(/no account, no cloud sync and no tracking/)).toBeOnTheScreen();
+  expect(screen.getByText(/No account, no cloud sync and no tracking/)).toBeOnTheScreen();
   expect(screen.getByText(/To move to a new phone, save a backup file/)).toBeOnTheScreen();
 });
 

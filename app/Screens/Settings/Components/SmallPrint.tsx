@@ -24,7 +24,7 @@ export function SmallPrint() {
   const styles = useSheet();
   return (
     <>
-      <Pledge icon="lock-closed-outline" text={t('settings.privacy', { app: APP_NAME })} />
+      <Pledge icon="lock-closed-outline" text={t('settings.privacy')} />
       <Pledge icon="phone-portrait-outline" text={t('settings.moving')} />
       <AppText size={12} tone="secondary" testID="settings-version" style={styles.version}>
         {t('settings.version', { app: APP_NAME, version: Constants.expoConfig?.version })}
