@@ -68,14 +68,15 @@ export const setTaskDone = (id: string, done: boolean, changed?: Partial<TaskFie
 
 /** A task that comes from another day loses its time. "today" is read at the moment of writing. */
 export const planTasks = (ids: string[], when: Day | 'today') =>
-  changeTasks(({ data, now }) => {
+  changeTasks(async (turn) => {
+    const { now } = turn;
     const day = when === 'today' ? now.day : when;
-    const there = new Set(
-      data.tasks.filter((task) => task.plannedDate === day).map(({ id }) => id),
-    );
+    const stored = await findTasks(turn, ids);
     const count = ids.length;
     return {
-      patches: ids.map((id) => (there.has(id) ? { id } : { id, plannedDate: day, startMin: null })),
+      patches: ids.map((id) =>
+        stored.get(id)?.plannedDate === day ? { id } : { id, plannedDate: day, startMin: null },
+      ),
       toast: {
         message:
           day === now.day

@@ -6,7 +6,7 @@ import type { TaskPatch } from '@Types/model';
 
 import { findTasks } from './history';
 import { services } from './services';
-import { showWriteFailure, type Toast } from './toast';
+import { type Toast } from './toast';
 import { commit, type Turn } from './write';
 
 export interface TaskDecision {
@@ -18,8 +18,9 @@ export interface TaskDecision {
 
 function undoerOf(changes: TaskChange[]): () => void {
   const session = services();
-  return async function undo() {
-    const stored = await commit(async (turn) => {
+  // A failed undo is offered again, since a deleted task has no other way back.
+  return function undo() {
+    void commit(async (turn) => {
       if (session !== services()) return {};
       const current = await findTasks(
         turn,
@@ -35,9 +36,7 @@ function undoerOf(changes: TaskChange[]): () => void {
           detail: tasks.length < changes.length ? i18n.t('toast.laterEditsKept') : undefined,
         },
       };
-    });
-    // The failure has taken the toast's place, and a deleted task has no other way back.
-    if (!stored) showWriteFailure(undo);
+    }, undo);
   };
 }
 

@@ -29,12 +29,15 @@ export const takeTurn = <T>(work: (turn: Turn) => T | Promise<T>): Promise<T> =>
   );
 
 /** A turn that changes what is stored. It never rejects: a failure is one toast, and false. */
-export async function writeTurn(work: (turn: Turn) => Promise<void>): Promise<boolean> {
+export async function writeTurn(
+  work: (turn: Turn) => Promise<void>,
+  undoAgain?: () => void,
+): Promise<boolean> {
   try {
     await takeTurn(work);
     return true;
   } catch {
-    showWriteFailure();
+    showWriteFailure(undoAgain);
     return false;
   }
 }
@@ -44,9 +47,12 @@ export const readTurn = <T>(work: (turn: Turn) => Promise<T>): Promise<T | undef
   takeTurn(work).catch(() => void showReadFailure());
 
 /** The path of every edit: decide, commit, take the rows that came back, tell the user. */
-export const commit = (decide: (turn: Turn) => Decision | Promise<Decision>): Promise<boolean> =>
+export const commit = (
+  decide: (turn: Turn) => Decision | Promise<Decision>,
+  undoAgain?: () => void,
+): Promise<boolean> =>
   writeTurn(async (turn) => {
     const { write, toast } = await decide(turn);
     if (write) takeWrite(await turn.repository.commit(write));
     if (toast) showToast(toast);
-  });
+  }, undoAgain);
