@@ -5,6 +5,8 @@ import type { Task } from '@Types/model';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ListCell } from './ListCell';
+
 /** A task, or a heading between tasks. */
 interface Keyed {
   id: string;
@@ -69,6 +71,7 @@ export function TaskList<Row extends Keyed>({
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={pinned ? null : controls}
         ListEmptyComponent={empty}
         ListFooterComponent={footer}
