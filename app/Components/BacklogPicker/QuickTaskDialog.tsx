@@ -1,7 +1,6 @@
-import { CARD_GAP } from '@Constants/Layout';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useOverlay } from '@Hooks/useOverlay';
-import { BLANK_TASK } from '@Planning/defaults';
+import { draftOf } from '@Planning/drafts';
 import { taskFieldRules } from '@Planning/rules';
 import { askOverlay } from '@Stores/overlayStore';
 import { createTask } from '@Stores/taskActions';
@@ -10,10 +9,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../Controls/Button';
 import { Chip } from '../Controls/Chip';
+import { ChipRow } from '../Forms/ChipRow';
 import { useOverlayGuard } from '../Forms/discardGuard';
 import { Field } from '../Forms/Field';
 import { TextField } from '../Forms/TextField';
@@ -32,7 +31,7 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
   const [id] = useState(() => randomUUID());
   const { control, handleSubmit, formState } = useForm<TaskFields>({
     resolver: zodResolver(taskFieldRules),
-    defaultValues: { ...BLANK_TASK, ...preset },
+    defaultValues: draftOf(preset),
   });
   const estimate = useController({ control, name: 'estimateMin' }).field;
   useOverlayGuard(formState.isDirty);
@@ -57,13 +56,14 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
         autoFocus
         control={control}
         name="title"
-        label={t('picker.title')}
+        label={t('editor.title')}
+        placeholder={t('editor.titlePrompt')}
         testID="quick-task-title"
         enterKeyHint="done"
         onSubmitEditing={() => save()}
       />
-      <Field label={t('picker.estimate')}>
-        <View role="radiogroup" aria-label={t('picker.estimate')} style={styles.estimates}>
+      <Field label={t('editor.estimate')}>
+        <ChipRow role="radiogroup" aria-label={t('editor.estimate')}>
           {QUICK_ESTIMATES.map((minutes) => (
             <Chip
               key={minutes}
@@ -74,7 +74,7 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
               onPress={() => estimate.onChange(minutes)}
             />
           ))}
-        </View>
+        </ChipRow>
       </Field>
     </Dialog>
   );
@@ -83,7 +83,3 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
 /** Asks for no more than planning needs, and resolves to the id of the task that it stored. */
 export const askQuickTask = (preset: Partial<TaskFields>): Promise<string | null> =>
   askOverlay((answer) => <QuickTaskDialog preset={preset} onCreated={answer} />);
-
-const styles = StyleSheet.create({
-  estimates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CARD_GAP },
-});

@@ -72,23 +72,27 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
       controls={
         <View>
           {children}
-          <SearchField
-            testID="finder-search"
-            text={filter.search}
-            onChange={(search) => change({ search })}
-          />
-          <View style={styles.chips}>
-            <FacetChips filter={filter} onChange={change} />
-            {matches.length > 0 && (
-              <IconButton
-                icon="add"
-                label={t('task.new')}
-                testID="finder-create"
-                onPress={create}
-                style={styles.add}
+          {tasks.length > 0 && (
+            <>
+              <SearchField
+                testID="finder-search"
+                text={filter.search}
+                onChange={(search) => change({ search })}
               />
-            )}
-          </View>
+              <View style={styles.chips}>
+                <FacetChips filter={filter} onChange={change} />
+                {matches.length > 0 && (
+                  <IconButton
+                    icon="add"
+                    label={t('task.new')}
+                    testID="finder-create"
+                    onPress={create}
+                    style={styles.add}
+                  />
+                )}
+              </View>
+            </>
+          )}
         </View>
       }
       empty={

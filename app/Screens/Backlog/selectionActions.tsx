@@ -1,11 +1,9 @@
 import { confirm } from '@Components/Overlays/confirm';
 import { openMenu } from '@Components/Overlays/menu';
+import { chooseProject } from '@Components/Pickers/chooseProject';
 import { dayOptions, unplanOption } from '@Components/TaskCard/TaskMenuButton';
-import { SWATCHES } from '@Constants/Palette';
 import { i18n } from '@Locales/i18n';
-import { placesInOrder } from '@Planning/backlog';
 import { stopSelecting } from '@Stores/backlogStore';
-import { useDataStore } from '@Stores/dataStore';
 import { moveTasks, tagTasks } from '@Stores/filingActions';
 import { openOverlay } from '@Stores/overlayStore';
 import { deleteTasks, planTasks, unplanTasks } from '@Stores/taskActions';
@@ -30,16 +28,10 @@ export function askToPlan(tasks: Task[]): void {
 }
 
 export const askToMove = (tasks: Task[]): void =>
-  openMenu(
+  chooseProject(
     i18n.t('selection.moveTitle', { count: tasks.length }),
-    placesInOrder(useDataStore.getState())
-      .filter(({ project }) => !project?.archived)
-      .map(({ project, area }) => ({
-        title: project?.name ?? i18n.t('common.inbox'),
-        detail: area?.name,
-        color: project?.color ?? SWATCHES.indigo.solid,
-        onPress: () => void finish(moveTasks(idsOf(tasks), project?.id ?? null)),
-      })),
+    undefined,
+    (projectId) => void finish(moveTasks(idsOf(tasks), projectId)),
   );
 
 export const askToTag = (tasks: Task[]): void =>

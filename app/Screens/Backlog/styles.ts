@@ -14,5 +14,6 @@ export const useBacklogSheet = themedStyles((colors) => ({
   },
   hiddenNote: { paddingTop: CARD_GAP, paddingHorizontal: CARD_GAP, textAlign: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, minWidth: '25%', alignItems: 'center', gap: 3, padding: 9 },
+  action: { flexGrow: 1, alignItems: 'center', gap: 3, padding: 9 },
+  half: { minWidth: '50%' },
 }));

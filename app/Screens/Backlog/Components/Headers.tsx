@@ -15,18 +15,19 @@ const WORDS_WIDTH = 350;
 
 interface HeaderLinkProps {
   title: string;
+  label?: string;
   icon: IconName;
   testID: string;
   onPress(): void;
 }
 
-function HeaderLink({ title, icon, ...rest }: HeaderLinkProps) {
+function HeaderLink({ title, label = title, icon, ...rest }: HeaderLinkProps) {
   const styles = useBacklogSheet();
   const { width, textScale } = useWindow();
   return width / textScale >= WORDS_WIDTH ? (
-    <Button {...rest} kind="link" title={title} style={styles.headerLink} />
+    <Button {...rest} kind="link" title={title} label={label} style={styles.headerLink} />
   ) : (
-    <IconButton {...rest} icon={icon} label={title} />
+    <IconButton {...rest} icon={icon} label={label} />
   );
 }
 
@@ -69,13 +70,15 @@ export function SelectionHeader({ selected, matches }: SelectionProps) {
   const count = selected.length;
   const withMatches = [...new Set([...selected, ...matches])].map(({ id }) => id);
   const complete = count > 0 && withMatches.length === count;
+  const choice = complete ? 'none' : 'all';
   return (
     <PageHeader
       title={t('selection.count', { count })}
       left={<IconButton icon="close" label={t('selection.stop')} onPress={stopSelecting} />}
       right={
         <HeaderLink
-          title={t(complete ? 'selection.none' : 'selection.all')}
+          title={t(`selection.${choice}Short`)}
+          label={t(`selection.${choice}`)}
           icon={complete ? 'checkbox' : 'checkbox-outline'}
           testID="selection-all"
           onPress={() => selectTasks(complete ? [] : withMatches)}

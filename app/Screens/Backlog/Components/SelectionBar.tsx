@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
+import { useWindow } from '@Hooks/useWindow';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +16,15 @@ const ACTIONS = [
   { id: 'delete', word: 'common.delete', icon: 'trash-outline', ask: askToDelete },
 ] as const;
 
+/** In a window any narrower, for its text size, the actions stand two and two. */
+const ONE_ROW_WIDTH = 300;
+
 /** What can be done with the selected tasks. */
 export function SelectionBar({ selected, matches }: SelectionProps) {
   const { t } = useTranslation();
   const styles = useBacklogSheet();
+  const { width, textScale } = useWindow();
+  const roomy = width / textScale >= ONE_ROW_WIDTH;
   const hidden = new Set([...selected, ...matches]).size - matches.length;
   return (
     <View style={styles.bar}>
@@ -37,7 +43,7 @@ export function SelectionBar({ selected, matches }: SelectionProps) {
               disabled={selected.length === 0}
               testID={`selection-${id}`}
               onPress={() => void ask(selected)}
-              style={styles.action}
+              style={[styles.action, !roomy && styles.half]}
             >
               <Icon name={icon} size={22} tone={tone} />
               <AppText size={12} tone={tone}>

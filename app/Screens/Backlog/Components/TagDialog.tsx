@@ -1,5 +1,5 @@
-import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
+import { editGroup } from '@Components/GroupEditor/GroupEditor';
 import { Dialog } from '@Components/Overlays/Dialog';
 import { OptionRow } from '@Components/Overlays/OptionRow';
 import { useOverlay } from '@Hooks/useOverlay';
@@ -46,11 +46,6 @@ export function TagDialog({ tasks, onSave }: TagDialogProps) {
         </>
       }
     >
-      {tags.length === 0 && (
-        <AppText tone="secondary" weight="regular">
-          {t('filters.tagIds.none')}
-        </AppText>
-      )}
       {tags.map(({ id, name, color }) => {
         const count = tasks.filter((task) => task.tagIds.includes(id)).length;
         const onSome = !edits.has(id) && count > 0 && count < tasks.length;
@@ -66,6 +61,11 @@ export function TagDialog({ tasks, onSave }: TagDialogProps) {
           />
         );
       })}
+      <OptionRow
+        icon="add"
+        title={t('organize.tags.new')}
+        onPress={() => void editGroup('tags').then((id) => id && step(id, 0))}
+      />
     </Dialog>
   );
 }
