@@ -34,7 +34,7 @@ test('on the narrowest phone, each day of the grid fits a thumb and lies on its 
   await page.setViewportSize({ width: 320, height: 800 });
   await openApp(page, { data: FOUR_DAYS_RUNNING });
   await openTab(page, 'habits');
-  await button(page, /^Walk\./).tap();
+  await page.getByText('3/7 this week').tap();
 
   for (const day of ['2027-01-03', '2027-01-04']) {
     const target = page.getByTestId(`habit-day-${day}`);

@@ -111,7 +111,7 @@ describe('the detail', () => {
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
     await press('Previous month');
     expect(gridDay('2026-12-31')).toBeChecked();
-    await press('Show March 2026: 1 check-in');
+    await press('Show Mar: 1 check-in');
     expect(gridDay('2026-03-04')).toBeChecked();
     expect(screen.getAllByRole('button', { name: /^Show / })).toHaveLength(12);
   });

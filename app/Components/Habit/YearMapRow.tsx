@@ -60,7 +60,7 @@ export function YearMapRow({ log, months, onChoose }: YearMapRowProps) {
         <Touchable
           key={month}
           label={t('habitDetail.showMonth', {
-            month: formats.day(month, 'month'),
+            month: formats.day(month, 'monthShort'),
             count: countBefore(log.days, startOfMonth(month, 1)) - countBefore(log.days, month),
           })}
           onPress={() => onChoose(month)}

@@ -31,7 +31,7 @@ export function Habits() {
   return (
     <Page tab full={beside !== undefined}>
       <View style={styles.panes}>
-        <View style={styles.list}>
+        <View style={beside ? styles.list : styles.whole}>
           <PageHeader
             title={t('tabs.habits')}
             right={

@@ -9,6 +9,7 @@ export const useSheet = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 2 * COLUMN_WIDTH,
   },
-  list: { flex: 4 },
+  whole: { flex: 1 },
+  list: { flex: 4, minWidth: 390 },
   detail: { flex: 5, borderLeftWidth: 1, borderColor: colors.line },
 }));

@@ -11,12 +11,11 @@ import { bestStreak, currentStreak } from '@Planning/streaks';
 import { setHabitChecked } from '@Stores/habitActions';
 import { memo } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { WeekDiscs } from './WeekDiscs';
 
-const PADDING = 10;
-const LEAST_NAME_WIDTH = 90;
+const LEAST_NAME_WIDTH = 100;
 
 interface HabitCardProps {
   log: HabitLog;
@@ -34,79 +33,85 @@ export const HabitCard = memo(function HabitCard({ log, expanded, onOpen }: Habi
   const cadence = useCadenceName(log);
   const streak = currentStreak(log);
   const best = bestStreak(log);
-  const week = weekProgress(log);
   const lengthOf = (count: number) => t(`habit.length.${habit.cadence}`, { count });
+  const open = () => onOpen(habit.id);
 
   return (
-    <View
-      style={[styles.card, { backgroundColor: tint.card }, expanded && { borderColor: tint.text }]}
+    // A finger may land anywhere on the card. Keyboards and screen readers open it by its name.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      style={({ pressed }) => [
+        styles.card,
+        { backgroundColor: pressed ? tint.wash : tint.card },
+        expanded && { borderColor: tint.text },
+      ]}
     >
-      <View style={styles.check}>
-        <CheckButton
-          label={t('habitList.checkToday', { name: habit.name })}
-          testID={`habit-check-${habit.id}`}
-          checked={isChecked(log.days, log.today)}
-          tint={tint}
-          onChange={(checked) => void setHabitChecked(habit.id, 'today', checked)}
-        />
-      </View>
-      <Touchable
-        label={t('habitList.summary', {
-          ...week,
-          name: habit.name,
-          cadence,
-          current: lengthOf(streak),
-          best: lengthOf(best),
-        })}
-        aria-expanded={expanded}
-        testID={`habit-open-${habit.id}`}
-        onPress={() => onOpen(habit.id)}
-        style={styles.body}
-      >
-        <View style={styles.line}>
-          <View style={[styles.words, { flexBasis: LEAST_NAME_WIDTH * textScale }]}>
+      <View style={styles.line}>
+        <View style={[styles.near, { flexBasis: TARGET + LEAST_NAME_WIDTH * textScale }]}>
+          <CheckButton
+            label={t('habitList.checkToday', { name: habit.name })}
+            testID={`habit-check-${habit.id}`}
+            checked={isChecked(log.days, log.today)}
+            tint={tint}
+            onChange={(checked) => void setHabitChecked(habit.id, 'today', checked)}
+          />
+          <Touchable
+            label={`${habit.name}. ${cadence}`}
+            aria-expanded={expanded}
+            testID={`habit-open-${habit.id}`}
+            onPress={open}
+            style={styles.words}
+          >
             <AppText size={18} numberOfLines={2}>
               {habit.name}
             </AppText>
             <AppText size={14} tone="secondary">
               {cadence}
             </AppText>
-          </View>
-          <View style={styles.far}>
-            <StreakFigure habit={habit} count={streak} testID={`habit-streak-${habit.id}`} />
-            <AppText size={12} tone="secondary">
-              <Trans
-                t={t}
-                i18nKey={`habitList.best.${habit.cadence}`}
-                count={best}
-                components={{ figure: <Text testID={`habit-best-${habit.id}`} /> }}
-              />
-            </AppText>
-          </View>
+          </Touchable>
         </View>
-        <View style={styles.line}>
-          <WeekDiscs log={log} />
-          <AppText size={14} color={tint.text} style={styles.far}>
-            {t('habitList.thisWeek', week)}
+        <View
+          accessible
+          role="group"
+          aria-label={t('habitList.streaks', { current: lengthOf(streak), best: lengthOf(best) })}
+          style={styles.far}
+        >
+          <StreakFigure habit={habit} count={streak} testID={`habit-streak-${habit.id}`} />
+          <AppText size={12} tone="secondary">
+            <Trans
+              t={t}
+              i18nKey={`habitList.best.${habit.cadence}`}
+              count={best}
+              components={{ figure: <Text testID={`habit-best-${habit.id}`} /> }}
+            />
           </AppText>
         </View>
-      </Touchable>
-    </View>
+      </View>
+      <View style={styles.line}>
+        <WeekDiscs log={log} />
+        <AppText size={14} color={tint.text} style={styles.far}>
+          {t('habitList.thisWeek', weekProgress(log))}
+        </AppText>
+      </View>
+    </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 10, borderRadius: RADIUS.card, borderWidth: 2, borderColor: 'transparent' },
-  // It lies over the card's own button, since one control may not hold another.
-  check: { position: 'absolute', top: PADDING + 3, left: PADDING, zIndex: 1 },
-  body: { gap: 8, padding: PADDING, paddingTop: PADDING - 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  words: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    minHeight: TARGET + 10,
-    marginLeft: TARGET + 12,
+  card: {
+    gap: 8,
+    marginBottom: 10,
+    padding: 10,
+    paddingTop: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    userSelect: 'none',
   },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  near: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingLeft: 12 },
   far: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });
