@@ -11,6 +11,8 @@ export interface Tint {
   card: string;
   /** The ground of a block, tray item or tag. */
   wash: string;
+  /** The ground of a block that is done. */
+  faint: string;
   /** The ground of an idle check button on the item's card. */
   tile: string;
 }
@@ -29,7 +31,8 @@ const blend = (ground: string, color: string, share: number) => toHex(mix(ground
 function createTint(solid: string, scheme: Scheme): Tint {
   const { page, card: plainCard } = PALETTES[scheme];
   const dark = scheme === 'dark';
-  const card = dark ? plainCard : blend(page, solid, 0.11);
+  const faint = blend(page, solid, 0.11);
+  const card = dark ? plainCard : faint;
   const wash = blend(page, solid, 0.2);
   const tile = blend(card, solid, 0.22);
 
@@ -41,7 +44,7 @@ function createTint(solid: string, scheme: Scheme): Tint {
     (shade) =>
       [plainCard, card, wash].every((ground) => getContrast(shade, ground) >= TEXT_CONTRAST),
   );
-  return { solid, text: text ?? extreme, card, wash, tile };
+  return { solid, text: text ?? extreme, card, wash, faint, tile };
 }
 
 function createTheme(scheme: Scheme): Theme {
