@@ -13,6 +13,7 @@ import { HabitDetail } from '@Screens/HabitDetail/HabitDetail';
 import { HabitEditor } from '@Screens/HabitEditor/HabitEditor';
 import { Settings } from '@Screens/Settings/Settings';
 import { TaskEditor } from '@Screens/TaskEditor/TaskEditor';
+import { abandonDrag } from '@Screens/Timeline/Drag/dragStore';
 import { onBack } from '@Services/backButton';
 import { stopSelecting } from '@Stores/backlogStore';
 import { dismissTopOverlay } from '@Stores/overlayStore';
@@ -39,7 +40,7 @@ export function Navigator() {
   useEffect(
     () =>
       onBack(() => {
-        if (dismissTopOverlay() || stopSelecting()) return true;
+        if (abandonDrag() || dismissTopOverlay() || stopSelecting()) return true;
         if (!navigation.canGoBack()) return false;
         navigation.goBack();
         return true;

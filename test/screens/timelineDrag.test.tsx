@@ -128,6 +128,16 @@ test('a block whose write fails springs back', async () => {
   expect(await app.task()).toMatchObject({ startMin: 600 });
 });
 
+test('a drag ends when its task leaves the tray under the finger', async () => {
+  await openWith({ startMin: null });
+  await fingerFrom('09:00').liftFromTray('a');
+  await press('Fit into gaps');
+  await settle();
+  await settle(1000);
+  expect(inLayer('lifted')).toBeNull();
+  expect(screen.getByTestId('block-a')).toBeVisible();
+});
+
 test('a drag across midnight keeps its date', async () => {
   const app = await openWith({}, { now: `${TODAY}T23:59:58Z` });
   const held = await fingerFrom('09:00').liftBlock('a');

@@ -9,8 +9,8 @@ import { Path, Rect } from 'react-native-svg';
 
 import type { GridMetrics } from '../Grid/geometry';
 
-/** In a lower window, or with larger text, the drawing would hide most of the grid. */
-const DRAWING_WINDOW = 760;
+/** In a lower window, or with larger text, more than the title would hide most of the grid. */
+const ROOMY_WINDOW = 660;
 
 function HoursDrawing() {
   return (
@@ -28,20 +28,24 @@ function HoursDrawing() {
 export function EmptyDay({ metrics, tasksWait }: { metrics: GridMetrics; tasksWait: boolean }) {
   const { t } = useTranslation();
   const styles = useSheet();
-  const { height } = useWindow();
+  const roomy = useWindow().height / metrics.textScale >= ROOMY_WINDOW;
   return (
     <View testID="timeline-empty" style={[styles.place, { left: metrics.lanesLeft }]}>
       <View style={styles.card}>
-        {height / metrics.textScale >= DRAWING_WINDOW && (
+        {roomy && (
           <View style={styles.drawing}>
             <HoursDrawing />
           </View>
         )}
         <View style={styles.words}>
-          <AppText role="heading">{t('grid.empty.title')}</AppText>
-          <AppText size={14} tone="secondary" weight="regular">
-            {t(tasksWait ? 'grid.empty.drag' : 'grid.empty.tap')}
+          <AppText role="heading" size={roomy ? 16 : 12}>
+            {t('grid.empty.title')}
           </AppText>
+          {roomy && (
+            <AppText size={14} tone="secondary" weight="regular">
+              {t(tasksWait ? 'grid.empty.drag' : 'grid.empty.tap')}
+            </AppText>
+          )}
         </View>
       </View>
     </View>

@@ -21,6 +21,9 @@ interface GridSurfaceProps {
   children: ReactNode;
 }
 
+/** A touch that becomes a scroll within this time shows no press. */
+const SCROLL_GRACE_MS = 60;
+
 /** Takes every press and drag on the grid, and finds the block from the touch point. */
 export function GridSurface({
   drag,
@@ -70,6 +73,7 @@ export function GridSurface({
         <Pressable
           accessible={false}
           tabIndex={-1}
+          unstable_pressDelay={SCROLL_GRACE_MS}
           onPressIn={() => marked.set(pressed()?.box ?? null)}
           onPressOut={() => marked.set(null)}
           onPress={() => pressed()?.open()}

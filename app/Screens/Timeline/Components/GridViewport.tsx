@@ -13,7 +13,7 @@ import type { Drag } from '../Drag/drag';
 import { useDragStore } from '../Drag/dragStore';
 import type { GridBlock } from '../Grid/blocks';
 import { DayGrid } from '../Grid/DayGrid';
-import { NowLine } from '../Grid/NowLine';
+import { hourCoveredAt, NowLine } from '../Grid/NowLine';
 import { useBlockActions } from '../hooks/useBlockActions';
 import { useGlides } from '../hooks/useGlides';
 import type { GridScroll } from '../hooks/useGridScroll';
@@ -36,9 +36,12 @@ export function GridViewport({ day, plan, blocks, drag, scroll }: GridViewportPr
   const { t } = useTranslation();
   const { metrics } = drag;
   const settings = useSettings();
-  const onAction = useBlockActions(day);
+  const onAction = useBlockActions(day, scroll.keepInView);
   const glides = useGlides(day, blocks, scroll.trayEdge);
   const carriedId = useDragStore((state) => state.carried?.task.id);
+  const coveredHour = useDayStore(({ today, minute }) =>
+    today === day ? hourCoveredAt(minute) : undefined,
+  );
   const runningIds = useDayStore(
     useShallow(({ today, minute }) =>
       plan.filter((task) => today === day && isInProgress(task, minute)).map(({ id }) => id),
@@ -70,6 +73,7 @@ export function GridViewport({ day, plan, blocks, drag, scroll }: GridViewportPr
               blocks={blocks}
               metrics={metrics}
               hours={settings}
+              coveredHour={coveredHour}
               runningIds={runningIds}
               awayIds={glides.map(({ block }) => block.id).concat(carriedId ?? [])}
               onAction={onAction}

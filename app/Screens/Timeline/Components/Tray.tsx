@@ -105,6 +105,7 @@ const useSheet = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: CARD_GAP,
+    rowGap: 2,
     minHeight: TARGET,
   },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -6 },

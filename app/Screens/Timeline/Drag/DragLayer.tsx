@@ -17,15 +17,12 @@ import { type Drag, endDrag } from './drag';
 import { advanceDrag, type Carried, type Release, useDragStore } from './dragStore';
 import { Flight } from './Flight';
 import { Ghost } from './Ghost';
-import { onCancelKey } from './onCancelKey';
 import { useAutoScroll } from './useAutoScroll';
 
 interface CarriedProps {
   carried: Carried;
   look: BlockLook;
 }
-
-const RAISED = { boxShadow: '0 6px 18px #00000059' };
 
 function useCarriedFace({ carried: { task, grip }, look }: CarriedProps, box: Size) {
   const { t } = useTranslation();
@@ -37,8 +34,13 @@ function useCarriedFace({ carried: { task, grip }, look }: CarriedProps, box: Si
 function Lifted({ drag, ...props }: CarriedProps & { drag: Drag }) {
   const face = useCarriedFace(props, blockSize(props.carried.grip, drag.metrics));
   const { hold, growth } = drag;
+  const tint = props.look.theme.tint(face.color);
+  const raised = { boxShadow: `0 0 0 1px ${tint.solid}, 0 6px 18px #00000059` };
+  const abandoned = useDragStore((state) => state.abandoned);
   useAutoScroll(drag);
-  useEffect(() => onCancelKey(() => scheduleOnUI(endDrag, drag, false)), [drag]);
+  useEffect(() => {
+    if (abandoned) scheduleOnUI(endDrag, drag, false);
+  }, [abandoned, drag]);
   const placed = useAnimatedStyle(() => {
     const held = hold.get();
     return boxStyle(
@@ -47,8 +49,8 @@ function Lifted({ drag, ...props }: CarriedProps & { drag: Drag }) {
   });
   return (
     <>
-      <Ghost drag={drag} color={props.look.theme.tint(face.color).text} />
-      <Animated.View testID="lifted" style={[face.style, RAISED, placed]}>
+      <Ghost drag={drag} color={tint.text} />
+      <Animated.View testID="lifted" style={[face.style, raised, placed]}>
         {face.words}
       </Animated.View>
     </>

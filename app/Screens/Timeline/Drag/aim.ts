@@ -129,11 +129,13 @@ export function liftedBox(grip: Grip, finger: Point, scene: Scene, growth: numbe
   const width = grip.size.width + (full.width - grip.size.width) * growth;
   const height = grip.size.height + (full.height - grip.size.height) * growth;
   const x = Math.max(stage.x, Math.min(finger.x - grip.within.x, stage.x + stage.width - width));
+  if (growth === 0) return { x, y, width, height };
   // A long block would otherwise hide the header and the tray.
+  const near = Math.max(y, finger.y - TARGET / 2);
   return cropped(
     { x, y, width, height },
-    Math.min(viewport.y, finger.y - TARGET),
-    Math.max(viewport.y + viewport.height, finger.y + TARGET),
+    contains(scene.tray, finger) ? near : Math.min(viewport.y, near),
+    Math.max(viewport.y + viewport.height, near + TARGET * metrics.textScale),
   );
 }
 

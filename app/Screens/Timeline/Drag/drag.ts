@@ -15,6 +15,7 @@ import { type Box, GRID_MARGIN, type GridMetrics, type Point } from '../Grid/geo
 import {
   type Finger,
   type Grip,
+  isFromGrid,
   isSameTarget,
   liftedBox,
   type Scene,
@@ -22,6 +23,7 @@ import {
   targetOf,
 } from './aim';
 import { noteLift, noteRelease, noteTarget } from './dragStore';
+import { scrollOffsetOf } from './scrollOffset';
 
 interface Hold {
   grip: Grip;
@@ -55,14 +57,13 @@ export function windowBox(view: AnimatedRef<View>): Box | null {
   return found && { x: found.pageX, y: found.pageY, width: found.width, height: found.height };
 }
 
-// The grid itself is not measured: on a phone, a scroll reaches the layout tree late.
 function measureScene(drag: Drag): Scene | null {
   'worklet';
   const stage = windowBox(drag.stage);
   const viewport = windowBox(drag.viewport);
   const tray = windowBox(drag.tray);
   if (!stage || !viewport || !tray) return null;
-  const gridTop = viewport.y + GRID_MARGIN - drag.scrolled.get();
+  const gridTop = viewport.y + GRID_MARGIN - scrollOffsetOf(drag);
   return { stage, viewport, tray, gridTop, metrics: drag.metrics };
 }
 
@@ -85,7 +86,7 @@ export function startDrag(drag: Drag, grip: Grip): void {
   const scene = measureScene(drag);
   if (!scene) return;
   const { x, y } = grip.down;
-  drag.growth.set(0);
+  drag.growth.set(isFromGrid(grip) ? 1 : 0);
   drag.hold.set({ grip, finger: { x, y, top: y, bottom: y }, scene, target: null });
   drag.active.set(true);
   scheduleOnRN(noteLift, grip);

@@ -25,26 +25,44 @@ export interface Carried {
   release?: Release;
 }
 
+interface DragState {
+  carried: Carried | null;
+  target: Target;
+  abandoned: boolean;
+}
+
 /** What React knows of a drag. The finger's position stays on the UI thread. */
-export const useDragStore = createStore<{ carried: Carried | null; target: Target }>(() => ({
+export const useDragStore = createStore<DragState>(() => ({
   carried: null,
   target: null,
+  abandoned: false,
 }));
 
 /** What is in the hand, or has just left it and is being written. */
-export const heldNow = ({ carried }: { carried: Carried | null }): Carried | null =>
+export const heldNow = ({ carried }: DragState): Carried | null =>
   carried?.release ? null : carried;
 
 export function noteLift(grip: Grip): void {
   const task = useDataStore.getState().tasks.find(({ id }) => id === grip.id);
   const day = useDayStore.getState().selectedDay;
   feel('bump');
-  useDragStore.setState({ carried: task ? { grip, task, day } : null, target: null });
+  useDragStore.setState({
+    carried: task ? { grip, task, day } : null,
+    target: null,
+    abandoned: false,
+  });
 }
 
 export function noteTarget(target: Target): void {
   if (target) feel('tick');
   useDragStore.setState({ target });
+}
+
+/** Cancels the drag under the finger. Returns false when nothing is held. */
+export function abandonDrag(): boolean {
+  if (!heldNow(useDragStore.getState())) return false;
+  useDragStore.setState({ abandoned: true });
+  return true;
 }
 
 function save({ grip, day }: Carried, target: NonNullable<Target>): Promise<boolean> {
@@ -60,8 +78,8 @@ export function advanceDrag(carried: Carried, next: Carried | null): void {
 }
 
 export async function noteRelease(release: Release): Promise<void> {
-  const { carried } = useDragStore.getState();
+  const { carried, abandoned } = useDragStore.getState();
   if (!carried) return;
-  const saved = release.target !== null && (await save(carried, release.target));
+  const saved = !abandoned && release.target !== null && (await save(carried, release.target));
   advanceDrag(carried, { ...carried, release: saved ? release : { ...release, target: null } });
 }

@@ -4,6 +4,7 @@ import { clamp, scrollTo, useFrameCallback, useSharedValue } from 'react-native-
 import { GRID_MARGIN } from '../Grid/geometry';
 import { scrollSpeed } from './aim';
 import { type Drag, moveDrag } from './drag';
+import { scrollOffsetOf } from './scrollOffset';
 
 /** A finger that only passes an edge, or drops beside it, scrolls nothing. */
 const LINGER_MS = 250;
@@ -23,7 +24,7 @@ export function useAutoScroll(drag: Drag): void {
     if (lingered.get() < LINGER_MS) return;
 
     const furthest = DAY_MINUTES * drag.metrics.scale + 2 * GRID_MARGIN - viewport.height;
-    const offset = Math.round(clamp(drag.scrolled.get() + speed * elapsed, 0, furthest));
+    const offset = Math.round(clamp(scrollOffsetOf(drag) + speed * elapsed, 0, furthest));
     drag.scrolled.set(offset);
     scrollTo(drag.scroller, 0, offset, false);
     moveDrag(drag, hold.finger);

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { layout } from '../styles';
 import { blockControls } from './blockControls';
 import type { GridBlock, OnBlockAction } from './blocks';
 import { drawFace } from './face';
@@ -34,7 +35,7 @@ export const Block = memo(function Block({ block, look, running, away, onAction 
       testID={kind === 'event' ? 'event-block' : `block-${id}`}
       style={[
         face.style,
-        away && styles.away,
+        away && layout.away,
         { left: box.x, top: box.y, width: box.width, height: box.height },
         running && { boxShadow: `0 0 0 1.5px ${tint.solid}, 0 0 10px ${tint.solid}66` },
       ]}

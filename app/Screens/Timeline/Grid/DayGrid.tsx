@@ -13,6 +13,8 @@ interface DayGridProps {
   blocks: readonly GridBlock[];
   metrics: GridMetrics;
   hours: WorkingHours;
+  /** The hour whose label is left out, since the now line's lies on it. */
+  coveredHour?: number;
   runningIds: readonly string[];
   /** Blocks that are drawn elsewhere while they move. */
   awayIds: readonly string[];
@@ -26,6 +28,7 @@ export function DayGrid({
   blocks,
   metrics,
   hours,
+  coveredHour,
   runningIds,
   awayIds,
   onAction,
@@ -34,7 +37,12 @@ export function DayGrid({
   const look = useBlockLook(metrics);
   return (
     <View testID="timeline-grid" style={{ height: DAY_MINUTES * metrics.scale }}>
-      <Hours dayStartMin={hours.dayStartMin} dayEndMin={hours.dayEndMin} look={look} />
+      <Hours
+        dayStartMin={hours.dayStartMin}
+        dayEndMin={hours.dayEndMin}
+        coveredHour={coveredHour}
+        look={look}
+      />
       {blocks.map((block) => (
         <Block
           key={block.id}

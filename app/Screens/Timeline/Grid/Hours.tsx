@@ -13,8 +13,9 @@ const HALF_LABEL = 8;
 export const Hours = memo(function Hours({
   dayStartMin,
   dayEndMin,
+  coveredHour,
   look: { styles, formats, metrics },
-}: WorkingHours & { look: BlockLook }) {
+}: WorkingHours & { coveredHour?: number; look: BlockLook }) {
   const { scale, textScale, lanesLeft } = metrics;
   const hourHeight = 60 * scale;
   return (
@@ -30,7 +31,7 @@ export const Hours = memo(function Hours({
           ]}
         />
       ))}
-      {HOURS.map((hour) => (
+      {HOURS.filter((hour) => hour !== coveredHour).map((hour) => (
         <Text key={hour} style={[styles.hour, { top: hour * hourHeight - HALF_LABEL * textScale }]}>
           {formats.hour(hour)}
         </Text>

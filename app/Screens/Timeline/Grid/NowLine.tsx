@@ -13,6 +13,14 @@ import type { GridMetrics } from './geometry';
 
 const PILL = { height: 20, left: 9 };
 
+const COVER_MINUTES = 11;
+
+/** The hour whose label the line's own covers at `minute`, if any. */
+export function hourCoveredAt(minute: number): number | undefined {
+  const hour = Math.round(minute / 60);
+  return Math.abs(minute - hour * 60) <= COVER_MINUTES ? hour : undefined;
+}
+
 export function NowLine({ day, metrics }: { day: Day; metrics: GridMetrics }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -13,14 +13,16 @@ export interface Face extends Pick<GridBlock, 'kind' | 'title' | 'color'> {
 const CALENDAR_GLYPH = `${String.fromCodePoint(Number(Ionicons.glyphMap['calendar-clear-outline']))} `;
 
 // In points at the usual text size.
-const LINE = 18;
+const LINE = { usual: 18, narrow: 16 };
+const PADDING = 6;
+const MOST_LINES = 6;
 const NARROW_WIDTH = 110;
 const INLINE_DETAIL_WIDTH = 230;
 const TWO_LINES_HEIGHT = 38;
 const HALF_HOUR_HEIGHT = 48;
 
 /** A long block repeats its title, so that one is in view wherever the grid is scrolled. */
-const REPEAT_MINUTES = 180;
+const REPEAT_HEIGHT = 292;
 
 /** The style and words of a block, fitted to its size. It is no component, to keep blocks cheap. */
 export function drawFace({ kind, title, color, box }: Face, detail: string, look: BlockLook) {
@@ -32,15 +34,15 @@ export function drawFace({ kind, title, color, box }: Face, detail: string, look
   const roomy = width >= INLINE_DETAIL_WIDTH;
   const inline = height < (roomy ? HALF_HOUR_HEIGHT : TWO_LINES_HEIGHT);
   const detailed = inline ? roomy : !narrow;
-  const lines = inline ? 1 : Math.floor((height - 8) / LINE) - Number(detailed);
-  const repeatHeight = REPEAT_MINUTES * metrics.scale;
+  const lineHeight = narrow ? LINE.narrow : LINE.usual;
+  const lines = inline ? 1 : Math.floor((height - PADDING) / lineHeight) - Number(detailed);
 
   const words = [];
-  for (let top = 0; top === 0 || top + repeatHeight / 4 < box.height; top += repeatHeight) {
+  for (let top = 0; top === 0 || top + REPEAT_HEIGHT / 4 < box.height; top += REPEAT_HEIGHT) {
     words.push(
       <Text
         key={top}
-        numberOfLines={Math.max(1, Math.min(lines, 8))}
+        numberOfLines={Math.max(1, Math.min(lines, MOST_LINES))}
         style={[
           styles.title,
           narrow && styles.smallTitle,
@@ -69,7 +71,7 @@ export function drawFace({ kind, title, color, box }: Face, detail: string, look
     narrow ? styles.narrow : kind === 'open' && hasCornerHandle(box) && styles.besideHandle,
     kind !== 'event' && styles.striped,
     kind === 'open' && { backgroundColor: tint.wash, borderColor: tint.solid },
-    kind === 'done' && { backgroundColor: tint.card, borderColor: tint.tile },
+    kind === 'done' && { backgroundColor: tint.faint, borderColor: `${tint.solid}80` },
   ];
   return { style, words };
 }

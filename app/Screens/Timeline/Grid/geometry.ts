@@ -24,7 +24,7 @@ export interface GridMetrics {
 /** The room above 00:00 and below 24:00. */
 export const GRID_MARGIN = 16;
 
-const MINUTE_HEIGHT = 1.6;
+const MINUTE_HEIGHT = { least: 1.6, perTextScale: 1.3 };
 const LABELS_WIDTH = 48;
 const EDGE = { thumb: 22, mouse: 5, corner: 56 };
 
@@ -33,7 +33,7 @@ export function gridMetrics(width: number, textScale: number): GridMetrics {
   const growth = Math.max(1, textScale);
   const lanesLeft = GUTTER + LABELS_WIDTH * growth;
   return {
-    scale: MINUTE_HEIGHT * growth,
+    scale: Math.max(MINUTE_HEIGHT.least, MINUTE_HEIGHT.perTextScale * growth),
     textScale: growth,
     lanesLeft,
     lanesWidth: width - lanesLeft - GUTTER,

@@ -32,7 +32,6 @@ export const useGridSheet = themedStyles((colors) => ({
   inline: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: 0 },
   narrow: { paddingHorizontal: 2, borderRadius: 6 },
   besideHandle: { paddingRight: 30 },
-  away: { opacity: 0 },
 
   title: { ...TYPE_SIZES[14], ...TYPE_WEIGHTS.medium, color: colors.text, textAlign: 'left' },
   smallTitle: { ...TYPE_SIZES[12] },

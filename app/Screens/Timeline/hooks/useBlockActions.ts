@@ -8,7 +8,7 @@ import { openEventDetail } from '../Components/EventDetail';
 import type { OnBlockAction } from '../Grid/blocks';
 
 /** What a tap, a key or a screen reader's action does to a block. */
-export function useBlockActions(day: Day): OnBlockAction {
+export function useBlockActions(day: Day, keepInView: (minute: number) => void): OnBlockAction {
   const navigation = useNavigation();
   return useCallback(
     (block, action) => {
@@ -17,8 +17,10 @@ export function useBlockActions(day: Day): OnBlockAction {
       if (action === 'activate') return navigation.navigate('TaskEditor', { taskId: id });
       if (action === 'unschedule') return void scheduleTask(id, day, null);
       const { start, end } = nudged(block, action);
-      void (start === block.start ? resizeTask(id, end - start) : scheduleTask(id, day, start));
+      const resized = action === 'longer' || action === 'shorter';
+      keepInView(resized ? end : start);
+      void (resized ? resizeTask(id, end - start) : scheduleTask(id, day, start));
     },
-    [day, navigation],
+    [day, navigation, keepInView],
   );
 }

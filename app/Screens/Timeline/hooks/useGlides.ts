@@ -1,6 +1,7 @@
 import { TARGET } from '@Constants/Layout';
+import { SLOT_MINUTES } from '@Constants/Limits';
 import { indexById } from '@Planning/lists';
-import type { Day } from '@Types/time';
+import type { Day, Span } from '@Types/time';
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import { useDragStore } from '../Drag/dragStore';
@@ -12,6 +13,10 @@ export interface Glide {
   from: Box;
   onLanded(): void;
 }
+
+// A gliding block is hidden, which would cost it the focus of whoever nudges it a slot at a time.
+const isNear = (a: Span, b: Span) =>
+  Math.max(Math.abs(a.start - b.start), Math.abs(a.end - b.end)) <= SLOT_MINUTES;
 
 /** The blocks whose time has just changed other than by a drag. New ones rise from `trayEdge`. */
 export function useGlides(day: Day, blocks: readonly GridBlock[], trayEdge: () => number): Glide[] {
@@ -26,8 +31,7 @@ export function useGlides(day: Day, blocks: readonly GridBlock[], trayEdge: () =
     const carriedId = useDragStore.getState().carried?.task.id;
     const next = (last.day === day ? blocks : []).flatMap((block) => {
       const old = before.get(block.id);
-      const stayed = old?.start === block.start && old.end === block.end;
-      if (stayed || block.kind !== 'open' || block.id === carriedId) return [];
+      if ((old && isNear(old, block)) || block.kind !== 'open' || block.id === carriedId) return [];
       return {
         block,
         from: old?.box ?? { ...block.box, y: trayEdge(), height: TARGET },

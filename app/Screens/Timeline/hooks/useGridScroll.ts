@@ -3,9 +3,10 @@ import { useDataStore } from '@Stores/dataStore';
 import { useDayStore } from '@Stores/dayStore';
 import { useCallback, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useAnimatedScrollHandler, useReducedMotion } from 'react-native-reanimated';
+import { clamp, useAnimatedScrollHandler, useReducedMotion } from 'react-native-reanimated';
 
 import { type Drag, moveDrag } from '../Drag/drag';
+import { scrollOffsetOf } from '../Drag/scrollOffset';
 import { GRID_MARGIN } from '../Grid/geometry';
 
 /** The share of the viewport that lies above a time that is scrolled to. */
@@ -66,7 +67,17 @@ export function useGridScroll(drag: Drag) {
       [scrollToMinute, animated],
     ),
 
+    /** Scrolls only when `minute` is out of view, or nearly. */
+    keepInView: useCallback(
+      (minute: number) => {
+        const share = (GRID_MARGIN + minute * scale - scrollOffsetOf(drag)) / height.current;
+        const lead = clamp(share, LEAD.start, 1 - LEAD.start);
+        if (lead !== share) scrollToMinute(minute, lead);
+      },
+      [scale, drag, scrollToMinute],
+    ),
+
     /** Where on the grid its visible part ends. */
-    trayEdge: useCallback(() => scrolled.get() + height.current - GRID_MARGIN, [scrolled]),
+    trayEdge: useCallback(() => scrollOffsetOf(drag) + height.current - GRID_MARGIN, [drag]),
   };
 }
