@@ -57,7 +57,7 @@ export function Chip({
 }
 
 const useSheet = themedStyles((colors) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: 6 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
