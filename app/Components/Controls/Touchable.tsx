@@ -1,5 +1,7 @@
 import { TARGET } from '@Constants/Layout';
+import type { KeyboardEvent } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,10 +15,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// In a browser, the space bar presses nothing but buttons by itself.
+const PRESS_ON_SPACE = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
+
 /** The base of every control: it has a role and a label, fits a thumb, and shows a press. */
 export function Touchable({ label, role = 'button', style, ...rest }: TouchableProps) {
   return (
     <Pressable
+      {...(role !== 'button' && PRESS_ON_SPACE)}
       {...rest}
       role={role}
       aria-label={label}
