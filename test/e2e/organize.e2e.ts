@@ -97,6 +97,15 @@ for (const kind of POINTERS) {
   });
 }
 
+test('a click that is slow enough to lift a row still opens it', async ({ page }) => {
+  await openOrganize(page, PROJECT_OF_TWO);
+  await page.getByTestId('group-Errands').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('carried')).toBeVisible();
+  await page.mouse.up();
+  await expect(page.getByTestId('backlog-task-Shop')).toBeVisible();
+});
+
 test('a swipe across the rows scrolls, and moves none', async ({ page }) => {
   await openOrganize(page);
   await page.getByTestId('section-tags').tap();

@@ -119,7 +119,7 @@ describe('making and editing', () => {
     await openTab('backlog');
     expect(backlogRows().slice(0, 3)).toEqual(['group-Website', 'task-Draft', 'task-Publish']);
     await press(/^Draft,/);
-    await press('Project, Website (archived)');
+    await press('Project, Work › Website (archived)');
     expect(screen.queryByRole('radio', { name: /Website/ })).toBeNull();
     await press('Errands', 'radio');
     await press('Save');

@@ -11,9 +11,11 @@ export const useSheet = themedStyles((colors) => ({
   tileLink: { flexGrow: 1, justifyContent: 'flex-start', padding: 12 },
   corner: { position: 'absolute', top: 0, right: 0 },
   disc: {
+    position: 'absolute',
+    top: 12,
+    left: 12,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: CARD_GAP,
     borderRadius: RADIUS.pill,
   },
 

@@ -32,12 +32,16 @@ export function AreaTile({ area, grip }: { area: Group; grip: Grip }) {
           <Circle cx={76} cy={80} r={48} fill={solid} fillOpacity={0.12} />
         </Svg>
       </View>
-      <Touchable {...link} {...grip.actions} style={styles.tileLink}>
-        <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor: text }]}>
-          <AppText aria-hidden size={20} weight="semibold" tone="page">
-            {initialOf(area.name)}
-          </AppText>
-        </View>
+      <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor: text }]}>
+        <AppText aria-hidden size={20} weight="semibold" tone="page">
+          {initialOf(area.name)}
+        </AppText>
+      </View>
+      <Touchable
+        {...link}
+        {...grip.actions}
+        style={[styles.tileLink, { paddingTop: discSize + 20 }]}
+      >
         <AppText size={20}>{area.name}</AppText>
         <AppText size={14} tone="secondary">
           {facts}

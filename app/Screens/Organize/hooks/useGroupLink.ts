@@ -12,11 +12,12 @@ export function useGroupLink(table: GroupTable, { id, name }: Group, firstFact?:
   const navigation = useNavigation();
   const count = useDataStore((data) => openTaskCount(data, table, id));
   const tasks = count === 0 ? t('organize.noTasks') : t('organize.taskCount', { count });
-  const facts = firstFact === undefined ? [tasks] : [firstFact, tasks];
+  const lead = firstFact === undefined ? [] : [firstFact];
   return {
-    facts: facts.join(' · '),
+    // The count goes to the next line whole.
+    facts: [...lead, tasks.replaceAll(' ', '\u00a0')].join(' · '),
     link: {
-      label: [name, ...facts].join(', '),
+      label: [name, ...lead, tasks].join(', '),
       accessibilityHint: t('organize.showsTasks'),
       testID: `group-${id}`,
       onPress() {

@@ -19,16 +19,17 @@ export function ProjectField() {
   const area = useDataStore((data) => data.areas.find(({ id }) => id === project?.areaId));
   const name = project?.name ?? t('common.inbox');
   const shown = project?.archived ? t('backlog.archived', { name }) : name;
+  const path = area ? `${area.name} › ` : '';
   return (
     <ChoiceBox
       label={t('editor.project')}
-      spoken={shown}
+      spoken={path + shown}
       testID="task-project"
       onPress={() => chooseProject(t('editor.project'), value, onChange)}
     >
       <Dot color={useProjectTint(value).solid} />
       <AppText style={styles.fill}>
-        {area && <AppText tone="secondary">{area.name} › </AppText>}
+        <AppText tone="secondary">{path}</AppText>
         {shown}
       </AppText>
       <Icon name="chevron-down" />
