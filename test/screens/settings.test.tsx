@@ -1,10 +1,11 @@
 import { dateOfMinute } from '@Components/Pickers/pickerDates';
 import { PALETTES } from '@Constants/Palette';
 import { NO_FILTER } from '@Planning/search';
-import { showInBacklog, useBacklogStore } from '@Stores/backlogStore';
+import { selectTasks, showInBacklog, useBacklogStore } from '@Stores/backlogStore';
 import { selectDay, useDayStore } from '@Stores/dayStore';
 import { deleteTasks } from '@Stores/taskActions';
 import * as toasts from '@Stores/toast';
+import { takeTurn } from '@Stores/write';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { sampleDay } from '../../dev/sampleDay';
@@ -171,6 +172,7 @@ describe('erase', () => {
     const shown = jest.spyOn(toasts, 'showToast');
     await act(async () => {
       showInBacklog({ tagIds: ['urgent'], search: 'contract' });
+      selectTasks(['contract']);
       selectDay('2027-01-09');
       await deleteTasks(['lights']);
     });
@@ -181,11 +183,24 @@ describe('erase', () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
     expect(useDayStore.getState().selectedDay).toBe(TODAY);
-    expect(useBacklogStore.getState().filter).toEqual(NO_FILTER);
+    expect(useBacklogStore.getState()).toMatchObject({ filter: NO_FILTER, selection: null });
     onUndo();
     await settle();
     await app.restart();
     expect(await app.stored()).toEqual(aDataset());
+  });
+
+  test('it shows that it is working, and a failure changes nothing', async () => {
+    const app = await launchInSettings(sampleDay(TODAY));
+    const before = await app.stored();
+    await app.db.script('PRAGMA query_only = ON');
+    void takeTurn(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await erase();
+    expect(screen.getByRole('button', { name: 'Erase all data, Erasing…' })).toBeBusy();
+    await settle(1000);
+    expect(screen.getByText(/Nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Erase all data/ })).not.toBeBusy();
+    expect(await app.stored()).toEqual(before);
   });
 
   test('erased text is not in the bytes of the database', async () => {

@@ -2,6 +2,7 @@ import { confirm } from '@Components/Overlays/confirm';
 import { useSettings } from '@Hooks/useData';
 import { chooseBackup, eraseEverything, saveBackup, useBackupStore } from '@Stores/backupActions';
 import { openOverlay } from '@Stores/overlayStore';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWhen } from '../hooks/useWhen';
@@ -22,6 +23,7 @@ export function DataGroup() {
   const { t } = useTranslation();
   const { lastBackupAt } = useSettings();
   const job = useBackupStore((state) => state.job);
+  const [erasing, setErasing] = useState(false);
   const when = useWhen();
   const lastSaved = lastBackupAt === null ? null : when(lastBackupAt);
   const backupStatus = lastSaved ? t('backup.last', lastSaved) : t('backup.never');
@@ -33,7 +35,10 @@ export function DataGroup() {
       action: t('erase.confirm'),
       danger: true,
     });
-    if (agreed) await eraseEverything();
+    if (!agreed) return;
+    setErasing(true);
+    await eraseEverything();
+    setErasing(false);
   };
 
   return (
@@ -58,7 +63,8 @@ export function DataGroup() {
         danger
         icon="trash-outline"
         title={t('erase.title')}
-        detail={t('erase.hint')}
+        detail={t(erasing ? 'erase.working' : 'erase.hint')}
+        busy={erasing}
         testID="settings-erase"
         onPress={offerErase}
       />
