@@ -7,7 +7,7 @@ import { firstFit, firstGapFor, gridGaps } from './fitSlots';
 import { indexById } from './lists';
 import { isOpen, isTimed, spanOf, totalMinutes } from './plan';
 
-const EXACT_UP_TO = 13;
+const EXACT_UP_TO = 12;
 
 export interface Arrangement {
   /** The tasks that get a new start, as they will be. */
@@ -22,14 +22,12 @@ const lengthOf = ({ start, end }: Span) => end - start;
 function bestOfPasses(tasks: readonly Task[], gaps: readonly Span[]): TimedTask[] {
   const longestFirst = [...tasks].sort((a, b) => b.estimateMin - a.estimateMin);
   const tightestFirst = [...gaps].sort((a, b) => lengthOf(a) - lengthOf(b));
-  return [tasks, longestFirst]
-    .flatMap((order) => [
-      firstFit(order, gaps),
-      fitByGap(order, gaps),
-      fitByGap(order, tightestFirst),
-      fitByGap(order, [...tightestFirst].reverse()),
-    ])
-    .reduce((best, pass) => (totalMinutes(pass) > totalMinutes(best) ? pass : best));
+  return [
+    fitByGap(tasks, tightestFirst),
+    fitByGap(longestFirst, tightestFirst),
+    fitByGap(longestFirst, gaps),
+    firstFit(longestFirst, tightestFirst),
+  ].reduce((best, pass) => (totalMinutes(pass) > totalMinutes(best) ? pass : best));
 }
 
 /** First-fit, unless another arrangement places more minutes. `gaps` come from `gridGaps`. */

@@ -4,27 +4,24 @@ import type { Span } from '@Types/time';
 
 import { firstFit, slotsFor } from './fitSlots';
 
-interface Load {
-  minutes: number;
-  tasks: readonly Task[];
-}
+/** A linked list, so that the many loads of a search share their tasks and copy none. */
+type Load = { minutes: number; task: Task; others: Load } | undefined;
+
+const tasksIn = (load: Load): Task[] => (load ? [...tasksIn(load.others), load.task] : []);
 
 /** Whether the task's last slot fits in the part of a slot with which the gap ends. */
 const canOverhang = ({ estimateMin }: Task, gap: Span) =>
   ((estimateMin - 1) % SLOT_MINUTES) + 1 <= gap.end % SLOT_MINUTES;
 
-function keepFuller(loads: Load[], slots: number, others: Load | undefined, task: Task): void {
-  if (!others) return;
-  const minutes = others.minutes + task.estimateMin;
-  if (minutes > (loads[slots]?.minutes ?? 0)) {
-    loads[slots] = { minutes, tasks: others.tasks.concat(task) };
-  }
+function keepFuller(loads: Load[], slots: number, others: Load, task: Task): void {
+  const minutes = (others?.minutes ?? 0) + task.estimateMin;
+  if (minutes > (loads[slots]?.minutes ?? 0)) loads[slots] = { minutes, task, others };
 }
 
 /** A knapsack over the gap's whole slots. One task may overhang them. */
-function fullestLoad(tasks: readonly Task[], gap: Span): readonly Task[] {
+function fullestLoad(tasks: readonly Task[], gap: Span): Task[] {
   const room = Math.floor((gap.end - gap.start) / SLOT_MINUTES);
-  const flush = new Array<Load>(room + 1).fill({ minutes: 0, tasks: [] });
+  const flush = new Array<Load>(room + 1).fill(undefined);
   const overhung = [...flush];
   for (const task of tasks) {
     const size = slotsFor(task.estimateMin);
@@ -36,7 +33,7 @@ function fullestLoad(tasks: readonly Task[], gap: Span): readonly Task[] {
       keepFuller(flush, slots, flush[slots - size], task);
     }
   }
-  return overhung[room]?.tasks ?? [];
+  return tasksIn(overhung[room]);
 }
 
 /** In plan order, but for a task that has to overhang, which goes last. */

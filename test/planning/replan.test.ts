@@ -7,12 +7,12 @@ import {
   anyEvents,
   anyMinute,
   between,
-  minuteOf,
   overlap,
   planFrom,
   planned,
   startsOf,
 } from '../support/arranging';
+import { minuteOf } from '../support/clockTime';
 
 function replanned(plan, events, rest) {
   const { placed, unplaced } = replanFromNow(plan, events, rest);

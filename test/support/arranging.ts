@@ -2,10 +2,8 @@ import { planOf } from '@Planning/plan';
 import fc from 'fast-check';
 
 import { aTask } from './builders';
+import { minuteOf } from './clockTime';
 import { TODAY } from './moment';
-
-/** "13:15" is 795. */
-export const minuteOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 export const between = (start: string, end: string) => ({
   start: minuteOf(start),
