@@ -14,6 +14,8 @@ import { View } from 'react-native';
 import { SplitRow } from './SplitRow';
 import type { DayEventsProps } from './types';
 
+const WIDTH_FOR_TWO_PILLS = 190;
+
 function EventPill({ title, ...rest }: TouchableProps & { title: string }) {
   const styles = useSheet();
   return (
@@ -51,6 +53,7 @@ export function AllDayStrip({ day, onOpenEvent }: DayEventsProps) {
   const { t } = useTranslation();
   const styles = useSheet();
   const failed = useCalendarStore((state) => state.failed);
+  const granted = useCalendarStore((state) => state.access === 'granted');
   const shown = useWindow().wide ? 2 : 1;
   const events = (useEventsOn(day)?.allDay ?? []).map(({ event }) => ({
     title: event.title || t('live.untitled'),
@@ -59,7 +62,11 @@ export function AllDayStrip({ day, onOpenEvent }: DayEventsProps) {
   const more = events.length - shown;
 
   return (
-    <SplitRow controls={<RemainingCapacity day={day} />} style={styles.strip}>
+    <SplitRow
+      controls={<RemainingCapacity day={day} />}
+      leastWidth={more > 0 ? WIDTH_FOR_TWO_PILLS : undefined}
+      style={[styles.strip, granted && styles.roomForPills]}
+    >
       {failed && (
         <AppText size={12} tone="warningText" style={styles.yielding}>
           {t('capacity.eventsMissing')}
@@ -92,8 +99,10 @@ export function AllDayStrip({ day, onOpenEvent }: DayEventsProps) {
 }
 
 const useSheet = themedStyles((colors) => ({
-  strip: { alignContent: 'center', minHeight: TARGET, paddingHorizontal: GUTTER },
-  caption: { maxWidth: '45%' },
+  strip: { alignContent: 'center', minHeight: 30, paddingHorizontal: GUTTER },
+  // Also on days with no all-day event, so that the grid stays put from day to day.
+  roomForPills: { minHeight: TARGET },
+  caption: { flexShrink: 0, maxWidth: '45%' },
   yielding: { flexShrink: 1 },
   pill: {
     paddingHorizontal: 10,

@@ -41,7 +41,12 @@ function NextStep({ day, plan }: DayPlanProps) {
   const { today, gone, ahead, over } = useDayPhase(day);
   if (ahead) {
     return (
-      <Button shape="small" title={t('live.addTasks')} onPress={() => openBacklogPicker(day)} />
+      <Button
+        kind="link"
+        icon="add"
+        title={t('live.addTasks')}
+        onPress={() => openBacklogPicker(day)}
+      />
     );
   }
   const leftBehind = plan

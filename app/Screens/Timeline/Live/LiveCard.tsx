@@ -1,8 +1,10 @@
+import { AppText } from '@Components/AppText';
 import { CARD_GAP, RADIUS } from '@Constants/Layout';
 import { useProjectTint } from '@Hooks/useData';
 import { useMinuteOn, usePlan } from '@Hooks/useDay';
 import { isInProgress, isTimed } from '@Planning/plan';
 import { overdueAt } from '@Planning/progress';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DayOutlook } from './DayOutlook';
@@ -13,6 +15,7 @@ import type { ArrangeProps } from './types';
 
 /** What is in progress or next, and how much of the day is left. */
 export function LiveCard({ day, onArranged }: ArrangeProps) {
+  const { t } = useTranslation();
   const plan = usePlan(day);
   const minute = useMinuteOn(day);
   const overdue = minute === null ? 0 : overdueAt(plan, minute).length;
@@ -31,7 +34,12 @@ export function LiveCard({ day, onArranged }: ArrangeProps) {
         </DayOutlook>
       )}
       {alone && <RunningTask {...alone}>{headline}</RunningTask>}
-      {running.length > 1 && headline}
+      {running.length > 1 && (
+        <View>
+          <AppText size={14}>{t('live.several', { count: running.length })}</AppText>
+          {headline}
+        </View>
+      )}
       {overdue > 0 && <ReplanOffer day={day} count={overdue} onArranged={onArranged} />}
       {!alone && running.map((each) => <RunningTask key={each.task.id} {...each} />)}
     </View>

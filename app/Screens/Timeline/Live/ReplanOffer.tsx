@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SplitRow } from './SplitRow';
 import type { ArrangeProps } from './types';
+import { useDayPhase } from './useDayPhase';
 import { useSinglePress } from './useSinglePress';
 
 /** `count` is the number of open blocks whose time has passed. */
@@ -16,9 +17,11 @@ export function ReplanOffer({ day, count, onArranged }: ArrangeProps & { count: 
   const { t } = useTranslation();
   const styles = useSheet();
   const events = useEventsOn(day);
+  const { over } = useDayPhase(day);
   const replan = useSinglePress(() => replanDay(day, onArranged));
   const button = (
     <Button
+      kind={over ? 'secondary' : 'primary'}
       shape="small"
       title={t('arrange.replan')}
       testID="replan"
@@ -27,7 +30,7 @@ export function ReplanOffer({ day, count, onArranged }: ArrangeProps & { count: 
     />
   );
   return (
-    <SplitRow controls={button} style={styles.offer}>
+    <SplitRow controls={button} leastWidth={96} style={styles.offer}>
       <Icon name="time-outline" size={18} tone="warningText" />
       <AppText size={14} style={styles.words}>
         {t('live.overdue', { count })}

@@ -3,14 +3,18 @@ import { useWindow } from '@Hooks/useWindow';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-const LEAST_WORDS_WIDTH = 112;
+interface SplitRowProps extends Pick<ViewProps, 'children' | 'style'> {
+  controls: ReactNode;
+  /** What the words need at the normal text size. */
+  leastWidth?: number;
+}
 
 /** Words with `controls` at the far end, which drop below them when the words need the width. */
-export function SplitRow({ controls, children, style }: ViewProps & { controls: ReactNode }) {
+export function SplitRow({ controls, leastWidth = 112, children, style }: SplitRowProps) {
   const { textScale } = useWindow();
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>{children}</View>
+      <View style={[styles.words, { flexBasis: leastWidth * textScale }]}>{children}</View>
       {controls}
     </View>
   );

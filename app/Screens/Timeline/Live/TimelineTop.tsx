@@ -1,7 +1,8 @@
-import { CARD_GAP, GUTTER } from '@Constants/Layout';
+import { CARD_GAP, GUTTER, RADIUS } from '@Constants/Layout';
+import { themedStyles } from '@Hooks/themedStyles';
 import { useWindow } from '@Hooks/useWindow';
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AllDayStrip } from './AllDayStrip';
 import { CalendarNotice } from './CalendarNotice';
@@ -20,16 +21,25 @@ export const TimelineTop = memo(function TimelineTop({
   onOpenEvent,
   onArranged,
 }: ArrangeProps & DayEventsProps) {
+  const styles = useSheet();
   const { height, textScale } = useWindow();
   const pinned = height / textScale >= PINNING_HEIGHT;
   const bar = <DayBar day={day} onArranged={onArranged} />;
   const strip = <AllDayStrip day={day} onOpenEvent={onOpenEvent} />;
   return (
-    <View testID="timeline-top" style={{ maxHeight: height * WINDOW_SHARE }}>
+    <View
+      testID="timeline-top"
+      style={[{ maxHeight: height * WINDOW_SHARE }, !pinned && styles.ruled]}
+    >
       {pinned && bar}
-      <ScrollView persistentScrollbar alwaysBounceVertical={false} scrollsToTop={false}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        style={[styles.scroller, pinned && styles.frame]}
+      >
         {!pinned && bar}
-        <View style={styles.cards}>
+        <View style={[styles.cards, !pinned && styles.frame]}>
           <LiveCard day={day} onArranged={onArranged} />
           <CalendarNotice />
         </View>
@@ -40,6 +50,9 @@ export const TimelineTop = memo(function TimelineTop({
   );
 });
 
-const styles = StyleSheet.create({
-  cards: { gap: CARD_GAP, paddingHorizontal: GUTTER },
-});
+const useSheet = themedStyles((colors) => ({
+  ruled: { borderBottomWidth: 2, borderColor: colors.track },
+  scroller: { flexGrow: 0 },
+  frame: { marginHorizontal: GUTTER, borderRadius: RADIUS.card },
+  cards: { gap: CARD_GAP },
+}));

@@ -1,11 +1,13 @@
 import { useRef } from 'react';
 
-/** Ignores presses while `action` runs: a second run would prompt twice, or take the Undo away. */
+const DOUBLE_TAP_MS = 300;
+
+/** Runs `action` once for a double tap. A second run would prompt again, or take the Undo away. */
 export function useSinglePress(action: () => Promise<unknown>): () => void {
-  const running = useRef(false);
+  const busy = useRef(false);
   return () => {
-    if (running.current) return;
-    running.current = true;
-    void action().finally(() => (running.current = false));
+    if (busy.current) return;
+    busy.current = true;
+    void action().finally(() => setTimeout(() => (busy.current = false), DOUBLE_TAP_MS));
   };
 }
