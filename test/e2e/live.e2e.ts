@@ -52,13 +52,14 @@ test('acceptance check 5: a task begun 10 minutes ago is in progress, under the 
 test('acceptance check 6: an event is a grey read-only block, and takes 60 minutes', async ({
   page,
 }) => {
-  await openTimeline(page, { calendar: { permission: 'granted', events: [REVIEW] } });
+  await openApp(page, { storage: 'memory', calendar: { permission: 'granted', events: [REVIEW] } });
+  await expect(page.getByTestId('capacity-available')).toHaveText('480');
+  await openTab(page, 'timeline');
   const block = page.getByTestId('event-block');
   await expect(block).toHaveCSS('background-color', 'rgb(230, 231, 231)');
+  await expect(page.getByTestId(/^resize-/)).toHaveCount(0);
   await dragAnHourEarlier(page, block);
   await expect(block).toContainText('13:00–14:00');
-  await openTab(page, 'today');
-  await expect(page.getByTestId('capacity-available')).toHaveText('480');
 });
 
 test('acceptance check 7: without access, blocks work and a note links to settings', async ({
