@@ -16,6 +16,8 @@ const CALENDAR_GLYPH = `${String.fromCodePoint(Number(Ionicons.glyphMap['calenda
 const LINE = { usual: 18, narrow: 16 };
 const PADDING = 6;
 const MOST_LINES = 6;
+const LETTER_WIDTH = 16;
+const WORD_WIDTH = 36;
 const NARROW_WIDTH = 110;
 const INLINE_DETAIL_WIDTH = 230;
 const TWO_LINES_HEIGHT = 38;
@@ -35,10 +37,13 @@ export function drawFace({ kind, title, color, box }: Face, detail: string, look
   const inline = height < (roomy ? HALF_HOUR_HEIGHT : TWO_LINES_HEIGHT);
   const detailed = inline ? roomy : !narrow;
   const lineHeight = narrow ? LINE.narrow : LINE.usual;
-  const lines = inline ? 1 : Math.floor((height - PADDING) / lineHeight) - Number(detailed);
+  const wraps = !inline && width >= WORD_WIDTH;
+  const lines = wraps ? Math.floor((height - PADDING) / lineHeight) - Number(detailed) : 1;
+  const titles =
+    width < LETTER_WIDTH ? 0 : Math.max(1, Math.ceil(box.height / REPEAT_HEIGHT - 0.25));
 
   const words = [];
-  for (let top = 0; top === 0 || top + REPEAT_HEIGHT / 4 < box.height; top += REPEAT_HEIGHT) {
+  for (let top = 0; top < titles * REPEAT_HEIGHT; top += REPEAT_HEIGHT) {
     words.push(
       <Text
         key={top}
