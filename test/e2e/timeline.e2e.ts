@@ -27,6 +27,17 @@ const expectTimes = (page, times: string) =>
 
 const titleField = (page) => page.getByRole('textbox', { name: 'Title' });
 
+async function swipeFrom(page, testID: string, x: number, y: number) {
+  const from = await centreOf(page.getByTestId(testID));
+  const finger = await pointerOn(page, 'touch');
+  // On a busy machine, the pause between two touches could otherwise count as a hold.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await finger.down(from);
+  await finger.moveTo({ x: from.x + x, y: from.y + y });
+  await finger.up();
+  await page.clock.resume();
+}
+
 for (const kind of POINTERS) {
   test.describe(`by ${kind}`, () => {
     test('acceptance check 4: a tray task dragged to 10:07 is 10:00–10:45, also after a reload', async ({
@@ -153,17 +164,23 @@ for (const kind of POINTERS) {
 test('a swipe that starts on a block scrolls the grid and writes nothing', async ({ page }) => {
   await openTimeline(page, { startMin: 720 });
   const offset = await scrollOffset(page);
-  const from = await centreOf(page.getByTestId('block-a'));
-  const finger = await pointerOn(page, 'touch');
-  // On a busy machine, the pause between two touches could otherwise count as a hold.
-  await page.clock.pauseAt(`${TODAY}T11:30:00Z`);
-  await finger.down(from);
-  await finger.moveTo({ x: from.x, y: from.y - 200 });
-  await finger.up();
-  await page.clock.resume();
+  await swipeFrom(page, 'block-a', 0, -200);
   await expect.poll(() => scrollOffset(page)).toBeGreaterThan(offset + 100);
   await expectTimes(page, '12:00–12:45');
   await expect(page.getByTestId('toast')).toHaveCount(0);
+});
+
+test('a pull upwards takes a task from the tray at once, and a swipe sideways scrolls it', async ({
+  page,
+}) => {
+  const waiting = [...'bcdefg'].map((id) => ({ id, title: 'Waiting task', plannedDate: TODAY }));
+  await openTimeline(page, { startMin: null }, ...waiting);
+  await swipeFrom(page, 'tray-a', 60, -200);
+  await expect(page.getByTestId('block-a')).toBeVisible();
+
+  await swipeFrom(page, 'tray-c', -180, 0);
+  await expect(page.getByTestId('tray-b')).not.toBeInViewport();
+  await expect(page.getByTestId(/^tray-/)).toHaveCount(waiting.length);
 });
 
 test('a drag is true after the Timeline was left in mid-scroll', async ({ page }) => {
