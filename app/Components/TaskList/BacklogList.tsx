@@ -5,16 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { filterBacklog, toggleGroup, useBacklogStore } from '@Stores/backlogStore';
 import type { Task } from '@Types/model';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../Controls/Button';
-import { TrayDrawing } from '../Drawings/TrayDrawing';
-import { EmptyState } from '../Layout/EmptyState';
 import { BacklogCard } from './BacklogCard';
 import { BacklogChips } from './BacklogChips';
 import { GroupHeading } from './GroupHeading';
-import { NoMatches } from './NoMatches';
+import { NoTasks } from './NoTasks';
 import { SearchField } from './SearchField';
 import { isTask, TaskList } from './TaskList';
 import { useBacklogTasks, useFiling } from './useFilteredTasks';
@@ -27,7 +23,6 @@ interface BacklogListProps {
 
 /** Every open task under its area and project, with search and filters. It fills its parent. */
 export function BacklogList({ wrapCard, selectable = false }: BacklogListProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const filing = useFiling();
   const { open, filter, matches } = useBacklogTasks();
@@ -78,24 +73,12 @@ export function BacklogList({ wrapCard, selectable = false }: BacklogListProps) 
         </View>
       }
       empty={
-        open.length > 0 ? (
-          <NoMatches testID="backlog" onCreate={create} onClear={() => filterBacklog(NO_FILTER)} />
-        ) : (
-          <EmptyState
-            drawing={<TrayDrawing />}
-            title={t('backlog.empty')}
-            hint={t('backlog.emptyHint')}
-          >
-            <Button
-              glow
-              shape="pill"
-              icon="add"
-              title={t('task.new')}
-              testID="backlog-add"
-              onPress={create}
-            />
-          </EmptyState>
-        )
+        <NoTasks
+          list="backlog"
+          filtered={open.length > 0}
+          onCreate={create}
+          onClear={() => filterBacklog(NO_FILTER)}
+        />
       }
     />
   );

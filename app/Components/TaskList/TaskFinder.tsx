@@ -5,13 +5,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../Controls/Button';
 import { Chip } from '../Controls/Chip';
 import { IconButton } from '../Controls/IconButton';
-import { TrayDrawing } from '../Drawings/TrayDrawing';
-import { EmptyState } from '../Layout/EmptyState';
 import { choicesOf, FACETS, openFacet } from './facets';
-import { NoMatches } from './NoMatches';
+import { NoTasks } from './NoTasks';
 import { SearchField } from './SearchField';
 import { TaskList } from './TaskList';
 import { useFiling, useFilteredTasks } from './useFilteredTasks';
@@ -85,7 +82,7 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
                   <IconButton
                     icon="add"
                     label={t('task.new')}
-                    testID="finder-create"
+                    testID="finder-add"
                     onPress={create}
                     style={styles.add}
                   />
@@ -96,23 +93,12 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
         </View>
       }
       empty={
-        tasks.length > 0 ? (
-          <NoMatches testID="finder" onCreate={create} onClear={() => setWanted(NO_FILTER)} />
-        ) : (
-          <EmptyState
-            drawing={<TrayDrawing />}
-            title={t('finder.empty')}
-            hint={t('finder.emptyHint')}
-          >
-            <Button
-              shape="pill"
-              icon="add"
-              title={t('task.new')}
-              testID="finder-create"
-              onPress={create}
-            />
-          </EmptyState>
-        )
+        <NoTasks
+          list="finder"
+          filtered={tasks.length > 0}
+          onCreate={create}
+          onClear={() => setWanted(NO_FILTER)}
+        />
       }
     />
   );

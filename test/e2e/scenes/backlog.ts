@@ -45,6 +45,6 @@ export const backlogScenes: Scene[] = [
   { name: 'backlog-picker-filter', steps: [PICKER, 'filter-projectIds', 'filter-choice-website'] },
   { name: 'backlog-picker-empty', scenario: EMPTY, steps: [PICKER] },
   { name: 'backlog-picker-no-matches', steps: [PICKER, search('finder-search', 'kayak')] },
-  { name: 'backlog-picker-create', steps: [PICKER, 'finder-create', 'quick-task-save'] },
+  { name: 'backlog-picker-create', steps: [PICKER, 'finder-add', 'quick-task-save'] },
   { name: 'backlog-picker-long-names', scenario: LONG, steps: [PICKER] },
 ];
