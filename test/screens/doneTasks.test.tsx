@@ -72,6 +72,6 @@ test('a failed read shows no stale rows, and can be tried again', async () => {
   expect(screen.getByText("Couldn't load done tasks")).toBeVisible();
   expect(listed()).toEqual([]);
 
-  await press('Try again');
+  await press('Retry');
   expect(listed()).toEqual(['mid']);
 });

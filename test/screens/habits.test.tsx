@@ -84,7 +84,7 @@ test('no figure shows while the check-ins cannot be read, and trying again bring
 
   await app.db.script('ALTER TABLE away RENAME TO habitChecks');
   await act(async () => expect(await setHabitChecked('walk', '2027-01-06', true)).toBe(true));
-  await press('Try again');
+  await press('Retry');
   expect(screen.getByTestId('habit-streak-walk')).toHaveTextContent('4');
 });
 

@@ -66,7 +66,7 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
   const askToDelete = async () => {
     const count = log.days.length;
     const agreed = await confirm({
-      title: t('habitDetail.deleteTitle', { name }),
+      title: t('common.deleteNamed', { name }),
       message: count > 0 ? t('habitDetail.deleteMessage', { count }) : t('habitDetail.deleteEmpty'),
       action: t('common.delete'),
       danger: true,
@@ -106,7 +106,7 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
       <ButtonRow style={styles.buttons}>
         <Button
           kind="secondary"
-          title={t(archived ? 'habit.restore' : 'habit.archive')}
+          title={t(archived ? 'common.restore' : 'common.archive')}
           testID="habit-archive"
           onPress={archiveOrRestore}
         />

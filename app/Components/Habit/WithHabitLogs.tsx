@@ -26,7 +26,7 @@ function ReadingCheckIns() {
     />
   ) : (
     <EmptyState title={t('habit.loadFailed')} hint={t('habit.loadFailedHint')}>
-      <Button shape="pill" title={t('habit.retry')} onPress={() => setReading(true)} />
+      <Button shape="pill" title={t('common.retry')} onPress={() => setReading(true)} />
     </EmptyState>
   );
 }

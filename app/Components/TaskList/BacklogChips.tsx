@@ -61,7 +61,7 @@ export function BacklogChips({ filter }: { filter: TaskFilter }) {
         contentContainerStyle={styles.chips}
       >
         <Chip
-          title={t('filters.all')}
+          title={t('common.all')}
           chosen={places.length + filter.tagIds.length === 0}
           onPress={() => filterBacklog({ ...NO_FILTER, search: filter.search })}
         />

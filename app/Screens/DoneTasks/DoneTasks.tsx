@@ -67,7 +67,7 @@ export function DoneTasks() {
         empty={
           failed ? (
             <EmptyState title={t('doneTasks.failed')} hint={t('doneTasks.failedHint')}>
-              <Button shape="pill" title={t('doneTasks.retry')} onPress={retry} />
+              <Button shape="pill" title={t('common.retry')} onPress={retry} />
             </EmptyState>
           ) : (
             found && <NoneFound search={found.search} />

@@ -33,7 +33,7 @@ export function Fault({ kind, onRetry }: { kind: FaultKind; onRetry(): void }) {
               glow
               shape="pill"
               icon="refresh"
-              title={t('fault.retry')}
+              title={t('common.retry')}
               testID="fault-retry"
               onPress={onRetry}
             />

@@ -18,7 +18,7 @@ async function askToDelete(table: GroupTable, { id, name }: Group) {
   const count = await countMembers(table, id);
   if (count === undefined) return;
   const agreed = await confirm({
-    title: i18n.t('organize.deleteTitle', { name }),
+    title: i18n.t('common.deleteNamed', { name }),
     message:
       count === 0
         ? i18n.t(`organize.${table}.deleteUnused`)
@@ -51,7 +51,7 @@ function projectOptions(project: Project): Option[] {
     onPress: () => chooseArea(project),
   };
   const shelve: Option = {
-    title: i18n.t(archived ? 'organize.restore' : 'organize.archive'),
+    title: i18n.t(archived ? 'common.restore' : 'common.archive'),
     icon: archived ? 'arrow-undo-outline' : 'archive-outline',
     onPress: () => void (archived ? restoreProject(id) : archiveProject(id)),
   };

@@ -46,8 +46,8 @@ export const ArchivedHabitRow = memo(function ArchivedHabitRow({ log }: { log: H
       </Touchable>
       <Button
         shape="small"
-        title={t('habit.restore')}
-        label={t('habitArchive.restore', { name })}
+        title={t('common.restore')}
+        label={t('common.restoreNamed', { name })}
         onPress={() => void setHabitArchived(id, false)}
       />
     </View>

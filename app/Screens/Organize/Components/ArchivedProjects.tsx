@@ -43,7 +43,7 @@ export function ArchivedProjects() {
               bare
               icon="arrow-undo-outline"
               tone="actionText"
-              label={t('organize.restoreNamed', { name: project.name })}
+              label={t('common.restoreNamed', { name: project.name })}
               onPress={() => void restoreProject(project.id)}
             />
           </GroupRow>

@@ -30,7 +30,7 @@ export function SingleColumn({ rowCount }: { rowCount: number }) {
               <Chip
                 key={table ?? ''}
                 role="radio"
-                title={t(table ? `organize.${table}.title` : 'organize.all')}
+                title={t(table ? `organize.${table}.title` : 'common.all')}
                 chosen={table === only}
                 testID={`section-${table ?? 'all'}`}
                 onPress={() => choose(table)}

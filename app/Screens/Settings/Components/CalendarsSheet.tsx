@@ -77,7 +77,7 @@ function NoCalendars({ obstacle }: { obstacle: CalendarObstacle }) {
         <Button shape="pill" title={t('settings.calendars.openTimeline')} onPress={openTimeline} />
       )}
       {obstacle === 'failed' && (
-        <Button shape="pill" title={t('fault.retry')} onPress={() => refreshCalendar()} />
+        <Button shape="pill" title={t('common.retry')} onPress={() => refreshCalendar()} />
       )}
     </EmptyState>
   );

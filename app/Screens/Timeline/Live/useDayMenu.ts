@@ -39,7 +39,7 @@ export function useDayMenu({ day, onArranged }: ArrangeProps): () => void {
   const navigation = useNavigation();
   return () => {
     const now = syncClock();
-    const goToDate = i18n.t('live.goToDate');
+    const goToDate = i18n.t('day.goTo');
     openMenu(currentFormats().day(day, 'full', now.day), [
       ...arrangeOptions({ day, onArranged }, now),
       {

@@ -31,7 +31,7 @@ function ChoiceSummary({ choice: { chosen, allChosen, toggleAll } }: { choice: T
       </AppText>
       <Button
         kind="link"
-        title={t(allChosen ? 'moveSheet.selectNone' : 'selection.all')}
+        title={t(allChosen ? 'selection.none' : 'selection.all')}
         testID="toggle-all"
         onPress={toggleAll}
       />

@@ -18,7 +18,7 @@ export const TodayHeader = memo(function TodayHeader() {
   // The name is one word and cannot wrap, so with very large text it gives way to the controls.
   const nameFits = NAME_WIDTH * textScale + CONTROLS_WIDTH <= width;
   const jump = async () => {
-    const day = await pick.day(t('today.jump'), useDayStore.getState().selectedDay);
+    const day = await pick.day(t('day.goTo'), useDayStore.getState().selectedDay);
     if (day) selectDay(day);
   };
   return (
@@ -27,7 +27,7 @@ export const TodayHeader = memo(function TodayHeader() {
       left={
         <IconButton
           icon="calendar-outline"
-          label={t('today.jump')}
+          label={t('day.goTo')}
           testID="jump-to-date"
           onPress={() => void jump()}
         />
