@@ -17,11 +17,13 @@ const LINE = { usual: 18, narrow: 16 };
 const PADDING = 6;
 const MOST_LINES = 6;
 const LETTER_WIDTH = 16;
-const WORD_WIDTH = 36;
 const NARROW_WIDTH = 110;
 const INLINE_DETAIL_WIDTH = 230;
 const TWO_LINES_HEIGHT = 38;
 const HALF_HOUR_HEIGHT = 48;
+
+/** Wrapping letter by letter is slow, and only a very full day has blocks thinner than this. */
+const WRAP_WIDTH = 28;
 
 /** A long block repeats its title, so that one is in view wherever the grid is scrolled. */
 const REPEAT_HEIGHT = 292;
@@ -37,7 +39,7 @@ export function drawFace({ kind, title, color, box }: Face, detail: string, look
   const inline = height < (roomy ? HALF_HOUR_HEIGHT : TWO_LINES_HEIGHT);
   const detailed = inline ? roomy : !narrow;
   const lineHeight = narrow ? LINE.narrow : LINE.usual;
-  const wraps = !inline && width >= WORD_WIDTH;
+  const wraps = !inline && box.width >= WRAP_WIDTH;
   const lines = wraps ? Math.floor((height - PADDING) / lineHeight) - Number(detailed) : 1;
   const titles =
     width < LETTER_WIDTH ? 0 : Math.max(1, Math.ceil(box.height / REPEAT_HEIGHT - 0.25));
