@@ -1,4 +1,4 @@
-import { createContext, useMemo, useRef } from 'react';
+import { createContext, type RefObject, useMemo, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 const EDGE = 72;
@@ -13,11 +13,15 @@ export const EdgeScrollContext = createContext<() => EdgeScroll>(() => () => 0);
 const within = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
 
 /** The scroll view around a `ReorderList`, which a drag near its edges scrolls. */
-export function ReorderScrollView(
-  props: Omit<ScrollViewProps, 'onScroll' | 'onContentSizeChange'>,
-) {
+export function ReorderScrollView({
+  ref,
+  ...props
+}: Omit<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> & {
+  ref?: RefObject<ScrollView | null>;
+}) {
   const frame = useRef<View>(null);
-  const scroller = useRef<ScrollView>(null);
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = ref ?? ownRef;
   const sizes = useRef({ offset: 0, content: 0, top: 0, height: 0 }).current;
 
   const begin = useMemo(
@@ -38,7 +42,7 @@ export function ReorderScrollView(
         return (asked ?? offset) - first;
       };
     },
-    [sizes],
+    [scroller, sizes],
   );
 
   return (

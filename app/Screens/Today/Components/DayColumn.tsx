@@ -1,22 +1,23 @@
 import { DaySwipe } from '@Components/Day/DaySwipe';
+import { ReorderScrollView } from '@Components/Reorder/ReorderScrollView';
 import { CARD_GAP, FAB_CLEARANCE, GUTTER } from '@Constants/Layout';
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 interface DayColumnProps {
   name: string;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
 /** The swipe lies inside the scroll view, where a browser leaves sideways touches to it. */
 export function DayColumn({ name, ref, children }: DayColumnProps) {
   return (
-    <ScrollView ref={ref} style={styles.column} contentContainerStyle={styles.grow}>
+    <ReorderScrollView ref={ref} style={styles.column} contentContainerStyle={styles.grow}>
       <DaySwipe name={name} style={styles.grow}>
         <View style={[styles.grow, styles.content]}>{children}</View>
       </DaySwipe>
-    </ScrollView>
+    </ReorderScrollView>
   );
 }
 
