@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useProjectTint } from '@Hooks/useData';
 import { useOverlay } from '@Hooks/useOverlay';
 import { draftOf } from '@Planning/drafts';
 import { taskFieldRules } from '@Planning/rules';
@@ -7,18 +8,14 @@ import { createTask } from '@Stores/taskActions';
 import type { TaskFields } from '@Types/model';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Controls/Button';
-import { Chip } from '../Controls/Chip';
-import { ChipRow } from '../Forms/ChipRow';
 import { useOverlayGuard } from '../Forms/discardGuard';
-import { Field } from '../Forms/Field';
+import { EstimateField } from '../Forms/EstimateField';
 import { TextField } from '../Forms/TextField';
 import { Dialog } from '../Overlays/Dialog';
-
-const QUICK_ESTIMATES = [15, 30, 45, 60, 90];
 
 interface QuickTaskDialogProps {
   preset: Partial<TaskFields>;
@@ -33,7 +30,7 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
     resolver: zodResolver(taskFieldRules),
     defaultValues: draftOf(preset),
   });
-  const estimate = useController({ control, name: 'estimateMin' }).field;
+  const tint = useProjectTint(preset.projectId ?? null);
   useOverlayGuard(formState.isDirty);
 
   const save = handleSubmit(async (fields) => {
@@ -62,20 +59,7 @@ function QuickTaskDialog({ preset, onCreated }: QuickTaskDialogProps) {
         enterKeyHint="done"
         onSubmitEditing={() => save()}
       />
-      <Field label={t('editor.estimate')}>
-        <ChipRow role="radiogroup" aria-label={t('editor.estimate')}>
-          {QUICK_ESTIMATES.map((minutes) => (
-            <Chip
-              key={minutes}
-              role="radio"
-              title={String(minutes)}
-              label={t('common.minutes', { minutes })}
-              chosen={estimate.value === minutes}
-              onPress={() => estimate.onChange(minutes)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <EstimateField control={control} tint={tint} />
     </Dialog>
   );
 }

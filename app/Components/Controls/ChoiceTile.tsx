@@ -1,4 +1,4 @@
-import { RADIUS } from '@Constants/Layout';
+import { RADIUS, TARGET } from '@Constants/Layout';
 import type { Tint } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/themedStyles';
 
@@ -13,16 +13,20 @@ interface ChoiceTileProps extends Omit<TouchableProps, 'label' | 'children'> {
   size?: AppTextProps['size'];
 }
 
+export const useTileStyle = (tint: Tint, chosen: boolean) => [
+  useSheet().tile,
+  chosen && { backgroundColor: tint.wash, borderColor: tint.text },
+];
+
 /** A radio button, unless it is given another role. */
 export function ChoiceTile({ title, chosen, tint, size, style, ...rest }: ChoiceTileProps) {
-  const marked = chosen && { backgroundColor: tint.wash, borderColor: tint.text };
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       label={title}
       {...rest}
-      style={[useSheet().tile, marked, style]}
+      style={[useTileStyle(tint, chosen), style]}
     >
       <AppText size={size} color={chosen ? tint.text : undefined}>
         {title}
@@ -34,6 +38,7 @@ export function ChoiceTile({ title, chosen, tint, size, style, ...rest }: Choice
 const useSheet = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
+    minHeight: TARGET,
     alignItems: 'center',
     paddingHorizontal: 8,
     borderRadius: RADIUS.tile,

@@ -1,11 +1,11 @@
 import { CARD_GAP, GUTTER } from '@Constants/Layout';
 import { useWindow } from '@Hooks/useWindow';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import type { Task } from '@Types/model';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ListCell } from './ListCell';
+import { RowList } from '../Layout/RowList';
 
 /** A task, or a heading between tasks. */
 interface Keyed {
@@ -29,9 +29,6 @@ interface TaskListProps<Row> {
 
 /** In a window any shorter, for its text size, pinned controls would leave the rows no room. */
 const PINNING_HEIGHT = 620;
-
-// Holding a row in place fights with filtering.
-const NO_ANCHOR = { disabled: true };
 
 export const isTask = (row: Keyed): row is Task => 'status' in row;
 
@@ -64,18 +61,16 @@ export function TaskList<Row extends Keyed>({
   return (
     <View style={styles.fill}>
       {pinned && controls}
-      <FlashList
+      <RowList
         {...rest}
         ref={list}
         data={rows}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        CellRendererComponent={ListCell}
         ListHeaderComponent={pinned ? null : controls}
         ListEmptyComponent={empty}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={NO_ANCHOR}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         // A browser's "on-drag" would also blur the search field as the list returns to its top.

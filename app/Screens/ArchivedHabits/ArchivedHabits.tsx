@@ -4,10 +4,10 @@ import { WithHabitLogs } from '@Components/Habit/WithHabitLogs';
 import { EmptyState } from '@Components/Layout/EmptyState';
 import { Page } from '@Components/Layout/Page';
 import { PageHeader } from '@Components/Layout/PageHeader';
+import { RowList } from '@Components/Layout/RowList';
 import { GUTTER } from '@Constants/Layout';
 import type { HabitLog } from '@Planning/habits';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -27,11 +27,10 @@ function ArchivedList({ logs }: { logs: HabitLog[] }) {
       </EmptyState>
     </ScrollView>
   ) : (
-    <FlashList
+    <RowList
       data={logs}
       keyExtractor={({ habit }) => habit.id}
       renderItem={({ item }) => <ArchivedHabitRow log={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.rows}
     />
   );

@@ -2,10 +2,11 @@ import { AddButton } from '@Components/Controls/AddButton';
 import { Button } from '@Components/Controls/Button';
 import { StreakDrawing } from '@Components/Habit/HabitDrawings';
 import { EmptyState } from '@Components/Layout/EmptyState';
+import { RowList } from '@Components/Layout/RowList';
 import { FAB_CLEARANCE, GUTTER } from '@Constants/Layout';
 import type { HabitLog } from '@Planning/habits';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -55,7 +56,7 @@ export function HabitList({ logs, chosenId, onOpen, onAdded }: HabitListProps) {
   }
   return (
     <>
-      <FlashList
+      <RowList
         ref={list}
         data={active}
         keyExtractor={({ habit }) => habit.id}
@@ -66,7 +67,6 @@ export function HabitList({ logs, chosenId, onOpen, onAdded }: HabitListProps) {
             onOpen={onOpen}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.cards}
       />
       <AddButton label={t('habit.new')} testID="add-habit" onPress={add} />

@@ -9,11 +9,10 @@ import type { TaskFields } from '@Types/model';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSheet } from '../styles';
+import { styles } from '../styles';
 
 export function ProjectField() {
   const { t } = useTranslation();
-  const styles = useSheet();
   const { value, onChange } = useController<TaskFields, 'projectId'>({ name: 'projectId' }).field;
   const project = useProject(value);
   const area = useDataStore((data) => data.areas.find(({ id }) => id === project?.areaId));

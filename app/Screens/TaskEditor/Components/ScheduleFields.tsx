@@ -13,13 +13,12 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSheet } from '../styles';
+import { styles } from '../styles';
 
 const NEXT_DAYS = ['today', 'tomorrow'] as const;
 
 export function ScheduleFields({ color }: { color: string }) {
   const { t } = useTranslation();
-  const styles = useSheet();
   const formats = useFormats();
   const { control, trigger } = useFormContext<TaskFields>();
   const day = useController({ control, name: 'plannedDate' }).field;

@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Button } from '@Components/Controls/Button';
 import { ButtonRow } from '@Components/Controls/ButtonRow';
+import { EstimateField } from '@Components/Forms/EstimateField';
 import { TextField } from '@Components/Forms/TextField';
 import { Icon } from '@Components/Icon';
 import { Page } from '@Components/Layout/Page';
@@ -12,8 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, type TextInput, View } from 'react-native';
 
 import type { TaskFormState } from '../hooks/useTaskForm';
-import { useSheet } from '../styles';
-import { EstimateField } from './EstimateField';
+import { styles } from '../styles';
 import { ProjectField } from './ProjectField';
 import { ScheduleFields } from './ScheduleFields';
 import { TagsField } from './TagsField';
@@ -43,7 +43,6 @@ export function TaskForm({
   onSave,
 }: TaskFormProps) {
   const { t } = useTranslation();
-  const styles = useSheet();
   const { control } = form;
   const tint = useProjectTint(useWatch({ control, name: 'projectId' }));
   return (
@@ -72,7 +71,7 @@ export function TaskForm({
           <TextField multiline control={control} name="notes" label={t('editor.notes')} />
           <ProjectField />
           <TagsField />
-          <EstimateField tint={tint} />
+          <EstimateField control={control} tint={tint} />
           <ScheduleFields color={tint.text} />
         </FormProvider>
       </ScrollView>
