@@ -10,6 +10,8 @@ export interface AppTextProps extends TextProps {
   tone?: keyof Palette;
   /** An item's own colour, in place of `tone`. */
   color?: string;
+  /** Of a heading: 1 for the title of a screen. */
+  level?: 1 | 2;
 }
 
 // In a row, a browser would not let text be narrower than its longest word.
@@ -20,12 +22,14 @@ export function AppText({
   weight = 'medium',
   tone = 'text',
   color,
+  level = 2,
   style,
   ...rest
 }: AppTextProps) {
   const { colors } = useTheme();
   return (
     <Text
+      aria-level={rest.role === 'heading' ? level : undefined}
       {...rest}
       style={[
         BREAKABLE,

@@ -1,5 +1,5 @@
 import { i18n } from '@Locales/i18n';
-import { announce } from '@Services/announce';
+import { announceStatus } from '@Services/announce';
 import { hideMessage, showMessage } from 'react-native-flash-message';
 
 export interface Toast {
@@ -20,7 +20,7 @@ export function showToast({ message, detail, failed, onUndo }: Toast): void {
     duration: detail || failed || onUndo ? READ_MS : GLANCE_MS,
     onPress: onUndo,
   });
-  announce(detail ? `${message}\n${detail}` : message);
+  announceStatus(detail ? `${message}\n${detail}` : message);
 }
 
 export const hideToast = hideMessage;

@@ -26,11 +26,11 @@ describe('the plan', () => {
     await launch(sampleDay(TODAY));
     expect(titlesInPlan()).toEqual(PLAN);
     expect(
-      screen.getByRole('button', { name: 'Write launch post, 10:30, 90 min, Website, focus' }),
+      screen.getByRole('button', { name: 'Write launch post, focus, 10:30, 90 min, Website' }),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('5 open tasks')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 task done')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Show habits, 1 of 3 checked')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Show habits, 1/3 checked')).toBeOnTheScreen();
   });
 
   test('a completed task keeps its row and leaves the planned minutes until it is reopened', async () => {

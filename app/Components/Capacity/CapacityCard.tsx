@@ -2,11 +2,11 @@ import { RADIUS } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useCapacity } from '@Hooks/useCapacity';
+import { useNews } from '@Hooks/useNews';
 import { useWindow } from '@Hooks/useWindow';
-import { announce } from '@Services/announce';
 import type { Task } from '@Types/model';
 import type { Day } from '@Types/time';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -61,11 +61,11 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
   const summary = capacity
     ? t(over ? 'capacity.summaryOver' : 'capacity.summary', { ...capacity, minutes })
     : t('capacity.loading');
-  useEffect(() => announce(summary), [summary]);
+  useNews('capacity', capacity && summary);
 
   return (
     <View style={[styles.card, over && styles.over]}>
-      <View accessible role="group" aria-label={summary} aria-live="polite" style={styles.figures}>
+      <View accessible role="group" aria-label={summary} style={styles.figures}>
         <Figure
           label={t('capacity.available')}
           value={capacity?.available}

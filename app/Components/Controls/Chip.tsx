@@ -57,7 +57,7 @@ export function Chip({
 }
 
 const useSheet = themedStyles((colors) => ({
-  target: { maxWidth: '100%', paddingVertical: 6 },
+  target: { maxWidth: '100%', paddingVertical: 6, borderRadius: 22 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,6 +71,6 @@ const useSheet = themedStyles((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.card,
   },
-  chosen: { backgroundColor: colors.chosen },
+  chosen: { backgroundColor: colors.chosen, borderColor: colors.actionText },
   title: { flexShrink: 1 },
 }));

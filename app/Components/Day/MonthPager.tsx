@@ -1,6 +1,7 @@
 import { useSettings } from '@Hooks/useData';
 import { useFormats } from '@Hooks/useFormats';
 import { startOfMonth, weekdayOrder } from '@Planning/days';
+import { announce } from '@Services/announce';
 import type { Day } from '@Types/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,10 @@ export function MonthPager({ month, onChange, last }: MonthPagerProps) {
   const formats = useFormats();
   const { weekStart } = useSettings();
   const next = startOfMonth(month, 1);
+  const turnTo = (other: Day) => {
+    onChange(other);
+    announce(formats.day(other, 'month'));
+  };
   return (
     <>
       <View style={styles.row}>
@@ -29,9 +34,9 @@ export function MonthPager({ month, onChange, last }: MonthPagerProps) {
           icon="chevron-back"
           label={t('day.previousMonth')}
           testID="previous-month"
-          onPress={() => onChange(startOfMonth(month, -1))}
+          onPress={() => turnTo(startOfMonth(month, -1))}
         />
-        <AppText role="heading" aria-live="polite" size={18} style={styles.cell}>
+        <AppText role="heading" size={18} style={styles.cell}>
           {formats.day(month, 'month')}
         </AppText>
         <IconButton
@@ -39,7 +44,7 @@ export function MonthPager({ month, onChange, last }: MonthPagerProps) {
           icon="chevron-forward"
           label={t('day.nextMonth')}
           disabled={last !== undefined && next > last}
-          onPress={() => onChange(next)}
+          onPress={() => turnTo(next)}
         />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>

@@ -1,6 +1,6 @@
 import { useFormats } from '@Hooks/useFormats';
 import { readProblem } from '@Planning/problems';
-import { announce } from '@Services/announce';
+import { announceStatus } from '@Services/announce';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -14,7 +14,7 @@ export function FieldError({ error }: { error: string }) {
   const formats = useFormats();
   const { code, figure } = readProblem(error);
   const text = t(`problems.${code}`, { max: figure, time: formats.time(figure) });
-  useEffect(() => announce(text), [text]);
+  useEffect(() => announceStatus(text), [text]);
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={17} tone="dangerText" />

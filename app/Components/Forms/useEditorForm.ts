@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { type FieldValues, useForm, type UseFormProps } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useScreenGuard } from './discardGuard';
 
@@ -12,6 +13,7 @@ export function useEditorForm<Fields extends FieldValues>(
   const form = useForm<Fields>(options);
   const leave = useScreenGuard(form.formState.isDirty);
   const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   // It stays set while the screen slides away, when a second tap could still land.
   const busy = useRef(false);
 
@@ -25,7 +27,8 @@ export function useEditorForm<Fields extends FieldValues>(
         else busy.current = false;
       },
       // A text field takes the focus and so comes into view, which the others cannot.
-      (errors) => textFields.some((field) => field in errors) || scroller.current?.scrollToEnd(),
+      (errors) =>
+        textFields.some((field) => field in errors) || scroller.current?.scrollToEnd({ animated }),
     )();
 
   return { form, scroller, submit, leave };

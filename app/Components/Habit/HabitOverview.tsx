@@ -7,6 +7,7 @@ import type { Day } from '@Types/time';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../AppText';
 import { Button } from '../Controls/Button';
@@ -30,7 +31,7 @@ function Emblem({ log }: { log: HabitLog }) {
       <View style={[styles.flame, { backgroundColor: color, boxShadow: `0 0 16px ${color}80` }]}>
         <Icon name="flame" size={44} tone="onFill" />
       </View>
-      <AppText role="heading" size={24} style={styles.centred}>
+      <AppText role="heading" level={1} size={24} style={styles.centred}>
         {name}
       </AppText>
       <AppText tone="secondary" style={styles.centred}>
@@ -53,15 +54,19 @@ export function HabitOverview({ log, onLeave }: HabitOverviewProps) {
   const navigation = useNavigation();
   const [month, setMonth] = useState<Day>();
   const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const gridTop = useRef(0);
   const { id, name, color, archived } = log.habit;
   const tint = useTheme().tint(color);
   const ownScreen = onLeave !== undefined;
 
-  const showMonth = useCallback((chosen: Day) => {
-    setMonth(chosen);
-    scroller.current?.scrollTo({ y: gridTop.current });
-  }, []);
+  const showMonth = useCallback(
+    (chosen: Day) => {
+      setMonth(chosen);
+      scroller.current?.scrollTo({ y: gridTop.current, animated });
+    },
+    [animated],
+  );
 
   const askToDelete = async () => {
     const count = log.days.length;

@@ -53,6 +53,7 @@ export const MonthGridDay = memo(function MonthGridDay({
 });
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center' },
+  // A future day has no disc, which says enough: its number is not dimmed.
+  target: { alignItems: 'center', opacity: 1 },
   todayBar: { width: 12, height: 3, marginBottom: -3, borderRadius: 2 },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../AppText';
+import { AppText, type AppTextProps } from '../AppText';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<AppTextProps, 'level'> {
   drawing?: ReactNode;
   title: string;
   hint: string;
@@ -11,11 +11,11 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ drawing, title, hint, children }: EmptyStateProps) {
+export function EmptyState({ drawing, title, level, hint, children }: EmptyStateProps) {
   return (
     <View style={styles.box}>
       {drawing}
-      <AppText role="heading" size={24} style={styles.centred}>
+      <AppText role="heading" level={level} size={24} style={styles.centred}>
         {title}
       </AppText>
       <AppText tone="secondary" weight="regular" style={[styles.centred, styles.hint]}>

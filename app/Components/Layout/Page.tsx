@@ -18,7 +18,9 @@ export function Page({ children, tab, full }: PageProps) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView edges={tab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
-        <View style={[styles.fill, !full && styles.column]}>{children}</View>
+        <View role="main" style={[styles.fill, !full && styles.column]}>
+          {children}
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

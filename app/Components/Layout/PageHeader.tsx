@@ -34,7 +34,7 @@ export function PageHeader({ title, color, back, left, right }: PageHeaderProps)
         )}
       </View>
       {title !== undefined && (
-        <AppText role="heading" size={24} color={color} style={styles.title}>
+        <AppText role="heading" level={1} size={24} color={color} style={styles.title}>
           {title}
         </AppText>
       )}

@@ -5,12 +5,9 @@ import { AppText } from '../AppText';
 import { Badge } from './Badge';
 import type { TaskFacts } from './useTaskFacts';
 
-const SHOWN_TAGS = 3;
-
 /** The words of a task's card. */
 export function TaskSummary({ facts }: { facts: TaskFacts }) {
   const { colors, tint } = useTheme();
-  const moreTags = facts.tags.length - SHOWN_TAGS;
   return (
     <View style={styles.summary}>
       <View style={styles.line}>
@@ -24,11 +21,11 @@ export function TaskSummary({ facts }: { facts: TaskFacts }) {
         {facts.missed !== undefined && (
           <Badge text={facts.missed} color={colors.warningText} ground={colors.warningWash} />
         )}
-        {facts.tags.slice(0, SHOWN_TAGS).map(({ id, name, color }) => (
+        {facts.tags.map(({ id, name, color }) => (
           <Badge key={id} text={name} color={tint(color).text} ground={tint(color).wash} />
         ))}
-        {moreTags > 0 && (
-          <Badge text={`+${moreTags}`} color={colors.secondary} ground={colors.page} />
+        {facts.moreTags !== undefined && (
+          <Badge text={facts.moreTags} color={colors.secondary} ground={colors.page} />
         )}
       </View>
       <View style={styles.line}>

@@ -15,6 +15,8 @@ export interface FactOptions {
   showInbox?: boolean;
 }
 
+const SHOWN_TAGS = 3;
+
 export type TaskFacts = ReturnType<typeof useTaskFacts>;
 
 /** All that a task's card shows, and the same in one `label` for screen readers. */
@@ -25,7 +27,9 @@ export function useTaskFacts(task: Task, { showDay, showProject, showInbox }: Fa
   const today = useToday();
   const project = useProject(task.projectId);
   const tint = useTheme().tint(project?.color);
-  const tags = useDataStore((data) => data.tags).filter((tag) => task.tagIds.includes(tag.id));
+  const allTags = useDataStore((data) => data.tags).filter((tag) => task.tagIds.includes(tag.id));
+  const tags = allTags.slice(0, SHOWN_TAGS);
+  const moreTags = allTags.length > SHOWN_TAGS ? `+${allTags.length - SHOWN_TAGS}` : undefined;
 
   const timing = [
     showDay && task.plannedDate !== null && dayName(task.plannedDate),
@@ -35,9 +39,26 @@ export function useTaskFacts(task: Task, { showDay, showProject, showInbox }: Fa
   const inbox = showInbox ? t('common.inbox') : undefined;
   const projectName = showProject ? (project?.name ?? inbox) : undefined;
   const missed = showDay && isMissed(task, today) ? t('task.missed') : undefined;
-  const label = [task.title, missed, ...timing, projectName, ...tags.map((tag) => tag.name)]
-    .filter(Boolean)
-    .join(', ');
+  const names = allTags.map((tag) => tag.name);
+  const shown = [
+    task.title,
+    missed,
+    ...names.slice(0, SHOWN_TAGS),
+    moreTags,
+    ...timing,
+    projectName,
+  ];
+  const label = [...shown, ...names.slice(SHOWN_TAGS)].filter(Boolean).join(', ');
 
-  return { title: task.title, done: !isOpen(task), tint, timing, projectName, missed, tags, label };
+  return {
+    title: task.title,
+    done: !isOpen(task),
+    tint,
+    timing,
+    projectName,
+    missed,
+    tags,
+    moreTags,
+    label,
+  };
 }

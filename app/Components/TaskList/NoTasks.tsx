@@ -1,4 +1,6 @@
 import { useKeyboardShown } from '@Hooks/useKeyboardShown';
+import { announce } from '@Services/announce';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Controls/Button';
@@ -17,6 +19,9 @@ interface NoTasksProps {
 export function NoTasks({ list, filtered, onCreate, onClear }: NoTasksProps) {
   const { t } = useTranslation();
   const typing = useKeyboardShown();
+  useEffect(() => {
+    if (filtered) announce(t('filters.noMatches'));
+  }, [filtered, t]);
   return (
     <EmptyState
       drawing={!typing && (filtered ? <LensDrawing /> : <TrayDrawing />)}

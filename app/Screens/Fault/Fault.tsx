@@ -23,10 +23,11 @@ export function Fault({ kind, onRetry }: { kind: FaultKind; onRetry(): void }) {
   return (
     <Page>
       <ScrollView contentContainerStyle={styles.content}>
-        <Fade role="main" testID={`fault-${kind}`} style={styles.column}>
+        <Fade testID={`fault-${kind}`} style={styles.column}>
           <EmptyState
             drawing={<FaultDrawing kind={kind} />}
             title={title}
+            level={1}
             hint={t(`fault.${kind}.hint`, { app: APP_NAME })}
           >
             <Button

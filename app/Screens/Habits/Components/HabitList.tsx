@@ -37,7 +37,7 @@ export function HabitList({ logs, chosenId, onOpen, onAdded }: HabitListProps) {
       known.current = logs.length;
       if (!added) return;
       onAdded(added.habit.id);
-      list.current?.scrollToEnd();
+      list.current?.scrollToEnd({ animated: false });
     }, [logs, onAdded]),
   );
 

@@ -1,6 +1,6 @@
 import { Button } from '@Components/Controls/Button';
 import { draftAfter, draftOf } from '@Planning/drafts';
-import { announce } from '@Services/announce';
+import { announceStatus } from '@Services/announce';
 import { createTask } from '@Stores/taskActions';
 import type { TaskFields } from '@Types/model';
 import { randomUUID } from 'expo-crypto';
@@ -24,7 +24,7 @@ export function NewTask({ preset }: { preset?: Partial<TaskFields> }) {
     form.reset(draftAfter(saved, preset));
     title.current?.clear();
     setId(randomUUID());
-    scroller.current?.scrollTo({ y: 0 });
+    scroller.current?.scrollTo({ y: 0, animated: false });
     if (typedSince === '') return;
     form.setValue('title', typedSince, { shouldDirty: true });
     setTitleKey(titleKey + 1);
@@ -37,7 +37,7 @@ export function NewTask({ preset }: { preset?: Partial<TaskFields> }) {
       startNext(fields, form.getValues('title').replace(typed, ''));
       const added = t('editor.added', { title: fields.title });
       setNote(added);
-      announce(added);
+      announceStatus(added);
     }
     return false;
   };

@@ -1,6 +1,6 @@
 import { AppText } from '@Components/AppText';
 import { CapacityCard } from '@Components/Capacity/CapacityCard';
-import { Touchable } from '@Components/Controls/Touchable';
+import { CoverButton } from '@Components/Controls/CoverButton';
 import { Icon } from '@Components/Icon';
 import { RADIUS } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
@@ -9,7 +9,7 @@ import { openOverlay } from '@Stores/overlayStore';
 import type { Task } from '@Types/model';
 import type { Day } from '@Types/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LightenSheet } from './LightenSheet';
 
@@ -28,14 +28,11 @@ export function DayCapacity({ day, plan }: { day: Day; plan: Task[] }) {
             </AppText>
             <Icon name="chevron-forward" size={16} tone="ink" />
           </View>
-          <Touchable
+          <CoverButton
             label={t('moveSheet.choose')}
             testID="lighten-day"
             onPress={() => openOverlay(<LightenSheet day={day} />)}
-            style={StyleSheet.absoluteFill}
-          >
-            {({ pressed }) => pressed && <View style={styles.pressed} />}
-          </Touchable>
+          />
         </>
       )}
     </CapacityCard>
@@ -54,5 +51,4 @@ const useSheet = themedStyles((colors) => ({
     backgroundColor: colors.warning,
   },
   words: { flexShrink: 1, textAlign: 'center' },
-  pressed: { flex: 1, borderRadius: RADIUS.card, opacity: 0.5, backgroundColor: colors.page },
 }));

@@ -45,7 +45,7 @@ export const DueHabitsChip = memo(function DueHabitsChip({
       onPress={onPress}
       style={styles.chip}
     >
-      <View style={[styles.disc, disc]}>
+      <View style={[styles.disc, disc, disabled && styles.waiting]}>
         {checked && <Tick size={20} fresh={fresh} sparkColor={tint.text} />}
       </View>
       <View style={styles.words}>
@@ -71,6 +71,7 @@ const useSheet = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 7,
     maxWidth: '100%',
+    opacity: 1,
     paddingLeft: 6,
     paddingRight: 13,
     paddingVertical: 5,
@@ -85,6 +86,8 @@ const useSheet = themedStyles((colors) => ({
     borderRadius: 16,
     borderWidth: 2,
   },
+  // On a future day the ring says "not yet", so that the words need no dimming.
+  waiting: { borderStyle: 'dashed' },
   words: { flexShrink: 1 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));
