@@ -33,9 +33,35 @@
       textarea {
         field-sizing: content;
       }
-      :focus-visible {
-        outline: 2px solid #6e86ff;
+      nav {
+        order: 1;
+      }
+      /* The focus ring is dark and white, so that it shows on any ground in either theme. */
+      :where(:focus-visible) {
+        border-radius: 12px;
+        outline: 2px solid transparent;
         outline-offset: -2px;
+        scroll-margin: 88px 24px;
+      }
+      [tabindex='0']:not([role='group']):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        border: 2px solid #1c1e1f;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 2px #fff;
+        pointer-events: none;
+      }
+      :is(input, textarea, select):focus-visible {
+        outline-color: #fff;
+        box-shadow: 0 0 0 2px #405df0;
+      }
+      /* A scroll view's ring must stay put, over what scrolls. */
+      div:is([role='group'], :not([tabindex])):focus-visible {
+        outline-color: #6e86ff;
+        > * {
+          z-index: -1;
+        }
       }
     </style>
   </head>

@@ -1,7 +1,9 @@
 import { GUTTER, RADIUS } from '@Constants/Layout';
 import { PALETTES } from '@Constants/Palette';
 import { themedStyles } from '@Hooks/themedStyles';
+import { isStepping, onUndoKey } from '@Services/stepwiseInput';
 import { hideToast } from '@Stores/toast';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import FlashMessage, { type MessageOptions } from 'react-native-flash-message';
@@ -12,16 +14,42 @@ import { Touchable } from './Controls/Touchable';
 import { Fade } from './Fade';
 import { Icon } from './Icon';
 
-function ToastCard({
-  message: { message, description, type, onPress: undo },
-}: {
-  message: MessageOptions;
-}) {
+/** How much longer Undo waits for a keyboard or a screen reader. */
+const REACH_MS = 24_000;
+
+function takeBack({ onPress }: MessageOptions) {
+  hideToast();
+  onPress?.();
+}
+
+/** Hides the toast in time. The handlers hold it while the pointer or the focus is on it. */
+function useLifetime(toast: MessageOptions) {
+  const [held, setHeld] = useState(false);
+  const [stepping, setStepping] = useState(false);
+  useEffect(() => {
+    if (!toast.onPress) return undefined;
+    void isStepping().then(setStepping);
+    return onUndoKey(() => takeBack(toast));
+  }, [toast]);
+  useEffect(() => {
+    if (held) return undefined;
+    const { duration = 0, onPress } = toast;
+    const timer = setTimeout(hideToast, duration + (onPress && stepping ? REACH_MS : 0));
+    return () => clearTimeout(timer);
+  }, [toast, held, stepping]);
+  const hold = () => setHeld(true);
+  const release = () => setHeld(false);
+  return { onFocus: hold, onBlur: release, onPointerEnter: hold, onPointerLeave: release };
+}
+
+function ToastCard({ message: toast }: { message: MessageOptions }) {
+  const { message, description, type, onPress: undo } = toast;
+  const holding = useLifetime(toast);
   const { t } = useTranslation();
   const styles = useSheet();
   const failed = type === 'danger';
   return (
-    <Fade testID="toast" style={[styles.card, failed && styles.failed]}>
+    <Fade {...holding} testID="toast" style={[styles.card, failed && styles.failed]}>
       {failed && <Icon name="alert-circle" tone="onFill" />}
       <View style={styles.words}>
         <AppText size={14} tone="onFill">
@@ -37,10 +65,8 @@ function ToastCard({
         <Touchable
           label={t('common.undo')}
           testID="undo"
-          onPress={() => {
-            hideToast();
-            undo();
-          }}
+          aria-keyshortcuts="Control+Z Meta+Z"
+          onPress={() => takeBack(toast)}
         >
           <AppText
             size={14}
@@ -66,7 +92,7 @@ export function ToastHost() {
   return (
     <View role="status" style={[styles.host, { top: top + 6 }]}>
       {/* The library's own animation drops a toast that arrives while another is leaving. */}
-      <FlashMessage animated={false} MessageComponent={ToastCard} />
+      <FlashMessage animated={false} autoHide={false} MessageComponent={ToastCard} />
     </View>
   );
 }
@@ -77,6 +103,7 @@ const useSheet = themedStyles((colors) => ({
     left: GUTTER - 4,
     right: GUTTER - 4,
     bottom: 0,
+    zIndex: 1,
     pointerEvents: 'box-none',
   },
   card: {
@@ -94,6 +121,6 @@ const useSheet = themedStyles((colors) => ({
   },
   failed: { backgroundColor: colors.danger },
   words: { flex: 1, paddingVertical: 7 },
-  undo: { textAlign: 'center' },
+  undo: { textAlign: 'center', paddingHorizontal: 6 },
   dismiss: { alignItems: 'center', marginLeft: -8 },
 }));

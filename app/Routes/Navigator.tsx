@@ -17,6 +17,7 @@ import { abandonDrag } from '@Screens/Timeline/Drag/dragStore';
 import { onBack } from '@Services/backButton';
 import { stopSelecting } from '@Stores/backlogStore';
 import { dismissTopOverlay } from '@Stores/overlayStore';
+import { hideToast } from '@Stores/toast';
 import type { StackParams } from '@Types/navigation';
 import { useEffect, useMemo } from 'react';
 
@@ -39,8 +40,13 @@ export function Navigator() {
 
   useEffect(
     () =>
-      onBack(() => {
+      onBack((by) => {
         if (abandonDrag() || dismissTopOverlay() || stopSelecting()) return true;
+        // Back leads on to the first tab, while Escape only closes.
+        if (by === 'escape' && navigation.getRootState()?.index === 0) {
+          hideToast();
+          return true;
+        }
         if (!navigation.canGoBack()) return false;
         navigation.goBack();
         return true;

@@ -59,8 +59,8 @@ export function Root({ services }: { services: AppServices }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Themed>
-          {ready && <Started outcome={outcome} onRetry={() => startOver(start)} />}
           <ToastHost />
+          {ready && <Started outcome={outcome} onRetry={() => startOver(start)} />}
         </Themed>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -19,7 +19,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useSheet();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, key, icon }) => {
           const current = state.routes[state.index]?.name === route;
@@ -63,6 +63,7 @@ const useSheet = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 3,
     paddingHorizontal: 1,
+    borderRadius: RADIUS.sheet,
   },
   marker: {
     position: 'absolute',

@@ -6,13 +6,14 @@ import { Timeline } from '@Screens/Timeline/Timeline';
 import { Today } from '@Screens/Today/Today';
 import type { TabParams } from '@Types/navigation';
 
+import { TABBING } from './stacking';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator {...TABBING} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={Today} />
       <Tab.Screen name="Timeline" component={Timeline} />
       <Tab.Screen name="Backlog" component={Backlog} />

@@ -4,7 +4,7 @@ import { themedStyles } from '@Hooks/themedStyles';
 import { Icon } from '../Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** The floating "+". */
+/** The floating "+". Put it before a long list, so that a keyboard meets it first. */
 export function AddButton(props: Pick<TouchableProps, 'label' | 'onPress' | 'testID'>) {
   const styles = useSheet();
   return (
@@ -17,6 +17,7 @@ export function AddButton(props: Pick<TouchableProps, 'label' | 'onPress' | 'tes
 const useSheet = themedStyles((colors) => ({
   button: {
     position: 'absolute',
+    zIndex: 1,
     right: GUTTER + 2,
     bottom: GUTTER,
     width: 56,

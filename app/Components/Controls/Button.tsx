@@ -40,7 +40,12 @@ export function Button({
     <Touchable
       {...rest}
       label={label}
-      style={[styles.target, shape === 'wide' && styles.share, style]}
+      style={[
+        styles.target,
+        shape === 'wide' ? styles.share : styles.round,
+        kind === 'link' && styles.reach,
+        style,
+      ]}
     >
       <View style={[styles.face, styles[shape], styles[kind], glow && styles.glow]}>
         {icon && <Icon name={icon} size={small ? 16 : 20} tone={TONES[kind]} />}
@@ -55,6 +60,9 @@ export function Button({
 const useSheet = themedStyles((colors) => ({
   target: { flexShrink: 1, maxWidth: '100%' },
   share: { flexGrow: 1, minWidth: '45%' },
+  // These two shape the focus ring: round about a pill, and clear of a link's words.
+  round: { borderRadius: TARGET / 2 },
+  reach: { marginHorizontal: -8, paddingHorizontal: 8, boxSizing: 'content-box' },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,8 +9,14 @@ const FILL: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   overflow: 'clip',
-  outline: 'none',
 };
+
+/** What a layer begins with, which a screen reader then names. */
+function startOf(layer: HTMLElement | null) {
+  const start = layer?.querySelector<HTMLElement>('[role=dialog], nav, h1');
+  start?.setAttribute('tabindex', '-1');
+  return start;
+}
 
 /** Takes the keyboard's focus when it comes to the top, at the control that last had it. */
 export function Layer({ active, children }: LayerProps) {
@@ -19,7 +25,9 @@ export function Layer({ active, children }: LayerProps) {
 
   useEffect(() => {
     if (!active || element.current?.contains(document.activeElement)) return;
-    const target = lastFocused.current?.isConnected ? lastFocused.current : element.current;
+    const target = lastFocused.current?.isConnected
+      ? lastFocused.current
+      : startOf(element.current);
     target?.focus({ preventScroll: true });
   }, [active]);
 
@@ -28,7 +36,6 @@ export function Layer({ active, children }: LayerProps) {
       ref={element}
       inert={!active}
       aria-hidden={!active}
-      tabIndex={-1}
       style={FILL}
       onFocus={(event) => (lastFocused.current = event.target)}
     >

@@ -23,8 +23,6 @@ export function Backlog() {
       ) : (
         <BacklogHeader canSelect={open.length > 0} />
       )}
-      <BacklogList selectable />
-      {selected && <SelectionBar selected={selected} matches={matches} />}
       {/* With no rows, the list has a "+" of its own. */}
       {!selected && matches.length > 0 && (
         <AddButton
@@ -35,6 +33,8 @@ export function Backlog() {
           }
         />
       )}
+      <BacklogList selectable />
+      {selected && <SelectionBar selected={selected} matches={matches} />}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { CARD_GAP, GUTTER, RADIUS } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
 
 export const useBacklogSheet = themedStyles((colors) => ({
-  headerLink: { paddingHorizontal: 4 },
+  headerLink: { marginHorizontal: -4 },
   bar: {
     marginHorizontal: GUTTER,
     marginBottom: CARD_GAP,
