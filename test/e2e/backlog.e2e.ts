@@ -87,6 +87,13 @@ for (const by of ['touch', 'wheel'] as const) {
   });
 }
 
+test('the picker draws only the rows near the window, of 2,000', async ({ page }) => {
+  await openApp(page, { data: { tasks: numbered(2000) } });
+  await button(page, 'Add from backlog').tap();
+  await expect(page.getByTestId('select-t0')).toBeInViewport();
+  expect(await page.getByTestId(/^select-t/).count()).toBeLessThan(40);
+});
+
 test('a first task is created and planned without leaving the picker', async ({ page }) => {
   await openApp(page);
   await button(page, 'Add from backlog').tap();

@@ -125,6 +125,7 @@ const useSheet = themedStyles((colors) => ({
     paddingBottom: 12,
   },
   title: { flexShrink: 1 },
-  fill: { flex: 1 },
+  // The sheet has no height at first. In the flow, a list would give it one by drawing every row.
+  fill: { position: 'absolute', inset: 0 },
   body: { gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));
