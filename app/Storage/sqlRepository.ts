@@ -23,8 +23,17 @@ const DROP_TABLES = ['settings', ...TABLE_NAMES, 'taskTags']
   .map((table) => `DROP TABLE ${table};`)
   .join('\n');
 
+// The first two shape a new file only. A browser pays for each page that it writes, so pages are
+// large. Deleted text is overwritten, and its pages leave the file with the same commit.
+const PRAGMAS = `
+  PRAGMA page_size = 16384;
+  PRAGMA auto_vacuum = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
+  PRAGMA foreign_keys = ON;`;
+
 async function prepare(db: SqlConnection, firstSettings: Settings) {
-  await db.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  await db.script(PRAGMAS);
   const version = await versionOf(db);
   if (version > DATABASE_VERSION) throw new NewerDatabaseError();
   if (version === DATABASE_VERSION) return;
@@ -61,17 +70,14 @@ export async function openRepository(
       }),
 
     replaceAll: ({ settings, ...put }, range) =>
-      queue(async () => {
+      queue(() => {
         const valid = validated({ settings, put });
-        const snapshot = await inTransaction(db, async () => {
+        return inTransaction(db, async () => {
           await db.script(DROP_TABLES);
           await migrateFrom(0, db);
           await runWrite(db, valid);
           return readSnapshot(db, range);
         });
-        // secure_delete has zeroed the old pages, so a failure here only leaves a larger file.
-        await db.script('VACUUM').catch(() => undefined);
-        return snapshot;
       }),
   };
 }

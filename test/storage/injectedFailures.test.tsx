@@ -71,11 +71,10 @@ async function failEachStatement(db, attempt, expectUnharmed) {
   let countdown = 0;
   for (const method of ['script', 'query']) {
     db[method] = async (sql, values) => {
-      // VACUUM fails every time: it follows the commit, and must not undo or misreport it.
       const statements = method === 'script' ? sql.split(';').filter((each) => each.trim()) : [sql];
       let result;
       for (const statement of statements) {
-        if (statement === 'VACUUM' || --countdown === 0) throw new Error('disk I/O error');
+        if (--countdown === 0) throw new Error('disk I/O error');
         result = await real[method](statement, values);
         if (statement === 'COMMIT') countdown = Infinity;
       }
