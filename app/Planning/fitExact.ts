@@ -2,7 +2,8 @@ import { DAY_MINUTES, SLOT_MINUTES } from '@Constants/Limits';
 import type { Task, TimedTask } from '@Types/model';
 import type { Span } from '@Types/time';
 
-import { firstGapFor, nextGridLine, slotsFor } from './fitSlots';
+import { firstGapFor, slotsFor } from './fitSlots';
+import { lineAtOrAfter } from './snapping';
 
 const DAY_SLOTS = DAY_MINUTES / SLOT_MINUTES;
 const NEVER = -1;
@@ -71,7 +72,10 @@ export function fitExactly(tasks: readonly Task[], gaps: readonly Span[]): Timed
       .filter(({ others, end }) => slotsFor(end) <= (deadlines[others] ?? NEVER))
       .sort((a, b) => a.start - b.start);
     if (!next) return [];
-    return [{ ...next.task, startMin: next.start }, ...layOut(next.others, nextGridLine(next.end))];
+    return [
+      { ...next.task, startMin: next.start },
+      ...layOut(next.others, lineAtOrAfter(next.end)),
+    ];
   }
   return layOut(fullest, 0);
 }
