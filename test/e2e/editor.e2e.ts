@@ -11,7 +11,7 @@ test('five tasks are captured in six taps', async ({ page }) => {
     addEventListener('pointerdown', () => globalThis.taps++, true);
   });
 
-  const titles = ['Buy milk', 'Call Ana', 'Pay rent', 'Fix tap', 'Book train'];
+  const titles = ['Buy milk', 'Call bank', 'Pay rent', 'Fix tap', 'Book train'];
   const field = page.getByRole('textbox', { name: 'Title' });
   await page.getByTestId('backlog-add').tap();
   for (const title of titles) {

@@ -23,9 +23,15 @@ const CROWDED = withTasks(
   block('Water the plants', 585, 5),
   block('Read the brief', 600, 30, 'clients'),
   block('Check the analytics', 600, 20, 'website'),
-  ...['Plan the sprint', 'Fix the footer', 'Pay rent', 'Book flights', 'Sort mail', 'Call Mia'].map(
-    (title, index) =>
-      block(title, 645, 75 - index * 10, ['website', 'clients', 'errands'][index % 3]),
+  ...[
+    'Plan the sprint',
+    'Fix the footer',
+    'Pay rent',
+    'Book flights',
+    'Sort mail',
+    'Call bank',
+  ].map((title, index) =>
+    block(title, 645, 75 - index * 10, ['website', 'clients', 'errands'][index % 3]),
   ),
   block('Move the whole office across town', 720, 720, 'clients'),
 );
