@@ -28,10 +28,13 @@ const languageOf = (locale: DeviceLocale): Language | undefined =>
 export const chooseLanguage = (choice: Settings['language'], locales: DeviceLocale[]): Language =>
   choice === 'system' ? (locales.map(languageOf).find(Boolean) ?? 'en') : choice;
 
+export const languageTagOf = (language: Language): string =>
+  language === 'zh' ? 'zh-Hans' : language;
+
 /** Dates follow the device, unless another language is chosen: then only its region stays. */
 export function chooseDateLocale(choice: Settings['language'], locales: DeviceLocale[]): string {
   const [device] = locales;
   if (!device) return chooseLanguage(choice, locales);
   if (choice === 'system' || choice === languageOf(device)) return device.languageTag;
-  return [choice === 'zh' ? 'zh-Hans' : choice, device.regionCode].filter(Boolean).join('-');
+  return [languageTagOf(choice), device.regionCode].filter(Boolean).join('-');
 }

@@ -1,7 +1,8 @@
 import { createFormats, type Formats } from '@Locales/formats';
 import { i18n } from '@Locales/i18n';
-import { chooseDateLocale, chooseLanguage } from '@Locales/language';
+import { chooseDateLocale, chooseLanguage, languageTagOf } from '@Locales/language';
 import { readDevicePreferences } from '@Services/devicePreferences';
+import { setDocumentLanguage } from '@Services/documentLanguage';
 import type { Language } from '@Types/model';
 import { create } from 'zustand';
 
@@ -26,6 +27,7 @@ export function syncLocale(): void {
   const { locales, uses24HourClock } = readDevicePreferences();
   const language = chooseLanguage(choice, locales);
   if (language !== i18n.language) void i18n.changeLanguage(language);
+  setDocumentLanguage(languageTagOf(language));
 
   const kept = currentFormats();
   const next = createFormats(chooseDateLocale(choice, locales), uses24HourClock);

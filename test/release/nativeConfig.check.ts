@@ -13,6 +13,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 
+import { languageTagOf } from '@Locales/language';
+import { LANGUAGES } from '@Types/model';
+
 import lock from '../../package-lock.json';
 
 // The native projects are generated in a copy, and only ever read as text.
@@ -66,6 +69,31 @@ test('iOS asks for the calendar only', () => {
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
   ]);
+});
+
+test('iOS explains the calendar prompt in each language, and otherwise in English', () => {
+  const promptIn = (language: string) =>
+    JSON.parse(read(`app/Locales/${language}.json`)).calendarAccess.systemPrompt;
+  assert.equal(new Set(LANGUAGES.map(promptIn)).size, 10);
+
+  const fallbacks = read('ios/Daymason/Info.plist').matchAll(
+    /Description<\/key>\s*<string>(.*?)</g,
+  );
+  assert.deepEqual(
+    [...fallbacks].map(([, text]) => text),
+    [promptIn('en'), promptIn('en')],
+  );
+
+  for (const language of LANGUAGES) {
+    const file = `${languageTagOf(language)}.lproj/InfoPlist.strings`;
+    const prompt = promptIn(language);
+    assert.doesNotMatch(prompt, /["\\{]/, 'the prompt is written out as it is, with no escaping');
+    assert.deepEqual(read(`ios/Daymason/Supporting/${file}`).split('\n'), [
+      `NSCalendarsFullAccessUsageDescription = "${prompt}";`,
+      `NSCalendarsUsageDescription = "${prompt}";`,
+    ]);
+    assert.ok(read('ios/Daymason.xcodeproj/project.pbxproj').includes(file), `${file} is bundled`);
+  }
 });
 
 test('the database stays out of both cloud backups', () => {
