@@ -46,11 +46,15 @@ function importRules(layer, index) {
 const TEXT_PROPS =
   '/^(label|title|hint|message|detail|aside|placeholder|aria-label|accessibility(Label|Hint))$/';
 const WORDS = '/[A-Za-z]{2}/';
+const STRING = `Literal[value=${WORDS}]`;
+const TEXT_PROP = `JSXAttribute[name.name=${TEXT_PROPS}]`;
+const SHOWN = `:matches(JSXElement, ${TEXT_PROP}) > JSXExpressionContainer`;
 const BARE_STRINGS = [
   `JSXText[value=${WORDS}]`,
-  `JSXElement > JSXExpressionContainer > Literal[value=${WORDS}]`,
-  `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=${WORDS}]`,
-  `JSXAttribute[name.name=${TEXT_PROPS}] > JSXExpressionContainer > Literal[value=${WORDS}]`,
+  `${TEXT_PROP} > ${STRING}`,
+  `${SHOWN} > ${STRING}`,
+  `${SHOWN} > :matches(ConditionalExpression, LogicalExpression) > ${STRING}`,
+  `${SHOWN} > TemplateLiteral > TemplateElement[value.cooked=${WORDS}]`,
   `Property[key.name=${TEXT_PROPS}] > Literal[value=/^[A-Z]| /]`,
 ].map((selector) => ({ selector, message: 'Words that users meet come from a translation key.' }));
 
