@@ -1,32 +1,22 @@
 import path from 'node:path';
 
-import ts from 'typescript';
-
+import { compileApp } from './support/compileApp';
 import { findWorkletFaults } from './support/workletFaults';
 
 // A worklet that calls a plain function crashes a phone, but works in a browser and in Jest.
 
-const root = path.join(__dirname, '..');
 const faulty = path.join(__dirname, 'support/faultyWorklets.ts');
-const { config } = ts.readConfigFile(path.join(root, 'tsconfig.json'), ts.sys.readFile);
-const { fileNames, options } = ts.parseJsonConfigFileContent(config, ts.sys, root);
-const program = ts.createProgram([...fileNames, faulty], options);
-
-const check = (names: string[]) =>
-  findWorkletFaults(
-    program,
-    names.map((name) => program.getSourceFile(name)),
-  );
+const { program, appFiles } = compileApp(faulty);
 
 test('the worklets of the app reach only worklets', () => {
-  const { faults, workletCount } = check(fileNames);
+  const { faults, workletCount } = findWorkletFaults(program, appFiles);
   expect(faults).toEqual([]);
   expect(workletCount).toBeGreaterThan(30);
 });
 
 test('the check finds each way in which a worklet reaches anything else', () => {
   expect(
-    check([faulty])
+    findWorkletFaults(program, [program.getSourceFile(faulty)])
       .faults.map((fault) => fault.replace(/^\S+ /, ''))
       .sort(),
   ).toEqual([
