@@ -8,6 +8,8 @@ const cancellation = z.object({
   code: z.enum(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']),
 });
 
+const IOS_TEMPORARY_FOLDER = /^file:.*\/Containers\/Data\/Application\/[^/]+\/tmp\//;
+
 /** iOS refuses a name that is taken. A content URI has no paths, and its provider adds a number. */
 function freeName(folder: Directory, stem: string): string {
   let name = `${stem}.json`;
@@ -27,6 +29,11 @@ function writeInto(folder: Directory, stem: string, bytes: Uint8Array) {
   }
 }
 
+/** iOS hands over a copy, which would outlive an erase. Android hands over the user's own file. */
+function deleteIfCopy(file: File) {
+  if (IOS_TEMPORARY_FOLDER.test(file.uri) && file.exists) file.delete();
+}
+
 export const backupFiles: BackupFiles = {
   async choosePlace() {
     try {
@@ -38,6 +45,9 @@ export const backupFiles: BackupFiles = {
     }
   },
 
-  // No type is asked for: mail and cloud apps often give a JSON file another one.
-  chooseFile: async () => (await File.pickFileAsync()).result,
+  async chooseFile(read) {
+    // No type is asked for: mail and cloud apps often give a JSON file another one.
+    const { result: file } = await File.pickFileAsync();
+    return file && read(file).finally(() => deleteIfCopy(file));
+  },
 };

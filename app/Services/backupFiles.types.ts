@@ -2,6 +2,6 @@
 export interface BackupFiles {
   /** Gives what writes `stem`.json to the chosen place, beside any file of that name. */
   choosePlace(): Promise<((stem: string, bytes: Uint8Array<ArrayBuffer>) => void) | null>;
-  /** The file has not been read yet. */
-  chooseFile(): Promise<Pick<Blob, 'size' | 'arrayBuffer'> | null>;
+  /** Hands the chosen file to `read`. No copy of it is kept afterwards. */
+  chooseFile<T>(read: (file: Pick<Blob, 'size' | 'arrayBuffer'>) => Promise<T>): Promise<T | null>;
 }

@@ -14,14 +14,15 @@ function download(stem: string, bytes: Uint8Array<ArrayBuffer>) {
 export const backupFiles: BackupFiles = {
   choosePlace: async () => download,
 
-  chooseFile: () =>
+  chooseFile: (read) =>
     new Promise((resolve) => {
       const input = document.createElement('input');
       input.type = 'file';
       input.accept = '.json,application/json';
       input.hidden = true;
       input.onchange = input.oncancel = () => {
-        resolve(input.files?.[0] ?? null);
+        const file = input.files?.[0];
+        resolve(file ? read(file) : null);
         input.remove();
       };
       // Safari sends no events to an input that is outside the document.

@@ -67,9 +67,8 @@ export const saveBackup = () =>
 /** Has the user pick a file, and checks it. Undefined when there is nothing more to show. */
 export const chooseBackup = () =>
   alone('reading', async (): Promise<RestoreOffer | Refusal | undefined> => {
-    const file = await backupFiles.chooseFile();
-    if (!file) return undefined;
-    const backup = await readBackup(file);
+    const backup = await backupFiles.chooseFile(readBackup);
+    if (!backup) return undefined;
     if ('cause' in backup) return backup;
     return readTurn(async ({ repository }) => {
       const stored = new Map<TableName, number>();

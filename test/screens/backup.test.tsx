@@ -64,10 +64,27 @@ test('a file too large to restore is saved with a warning', async () => {
   expect(phone.folder.size).toBe(1);
 });
 
-async function choose(text: string) {
-  resetPhone({ picks: 'file', folder: new Map([['file', Buffer.from(text)]]) });
+async function choose(text: string, given: Partial<typeof phone> = {}) {
+  resetPhone({ ...given, picks: 'file', folder: new Map([['file', Buffer.from(text)]]) });
   await press(/^Restore from a backup/);
 }
+
+test.each([{ system: 'android' }, { system: 'ios' }, { system: 'ios', picksCopy: false }] as const)(
+  "reading a file keeps no copy of it, and leaves the user's own: %j",
+  async (given) => {
+    await launchInSettings();
+    for (const [text, offer] of [
+      [backupText(), 'restore-agree'],
+      ['A diary', 'restore-again'],
+    ]) {
+      await choose(text, given);
+      expect(screen.getByTestId(offer)).toBeOnTheScreen();
+      expect(phone.copies.size).toBe(0);
+      expect([...phone.folder.keys()]).toEqual(['file']);
+      await press('Cancel');
+    }
+  },
+);
 
 test('a restore shows both sides, waits for a yes, and keeps the calendar choices', async () => {
   const ofDevice = { calendarIds: ['mine'], calendarsChosen: true, calendarPrompted: true };

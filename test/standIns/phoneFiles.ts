@@ -2,6 +2,10 @@ const fresh = () => ({
   system: 'android' as 'android' | 'ios',
   /** The files of the folder that the user picks, by name. */
   folder: new Map<string, Uint8Array>(),
+  /** The copies that the iOS picker has put in the app's temporary folder. */
+  copies: new Map<string, Uint8Array>(),
+  /** False for a picker that opens the file where it is. */
+  picksCopy: true,
   /** The name that the user picks when asked for a file. */
   picks: '',
   cancels: false,
@@ -17,8 +21,12 @@ export const resetPhone = (given: Partial<typeof phone> = {}) =>
 
 const coded = (code: string) => Object.assign(new Error(), { code });
 
+const SANDBOX = 'file:///private/var/mobile/Containers/Data/Application/5F3A';
+
 class File {
   name: string;
+  uri = new Directory().uri;
+  home = phone.folder;
 
   constructor(place: Directory | string, child?: string) {
     if (child && phone.system === 'android') throw new Error('A content URI has no child paths');
@@ -27,34 +35,43 @@ class File {
 
   static async pickFileAsync() {
     phone.pickersOpened++;
-    return { canceled: phone.cancels, result: phone.cancels ? null : new File(phone.picks) };
+    if (phone.cancels) return { canceled: true, result: null };
+    const result = new File(phone.picks);
+    if (phone.system === 'ios' && phone.picksCopy) {
+      result.home = phone.copies.set(phone.picks, phone.folder.get(phone.picks));
+      result.uri = `${SANDBOX}/tmp/app.daymason.planner-Inbox/${phone.picks}`;
+    }
+    return { canceled: false, result };
   }
 
   get exists() {
-    return phone.folder.has(this.name);
+    return this.home.has(this.name);
   }
 
   get size() {
-    return phone.folder.get(this.name)?.length ?? null;
+    return this.home.get(this.name)?.length ?? null;
   }
 
   async arrayBuffer() {
     if (!this.exists) throw coded('ERR_UNEXPECTED');
-    return new Uint8Array(phone.folder.get(this.name)).buffer;
+    return new Uint8Array(this.home.get(this.name)).buffer;
   }
 
   write(bytes: Uint8Array) {
-    phone.folder.set(this.name, phone.diskFull ? bytes.slice(0, 100) : bytes);
+    this.home.set(this.name, phone.diskFull ? bytes.slice(0, 100) : bytes);
     if (phone.diskFull) throw coded('ERR_UNEXPECTED');
   }
 
   delete() {
-    phone.folder.delete(this.name);
+    this.home.delete(this.name);
   }
 }
 
 class Directory {
-  uri = phone.system === 'ios' ? 'file:///Documents/' : 'content://documents/tree/primary%3ADocs/';
+  uri =
+    phone.system === 'ios'
+      ? `${SANDBOX}/Documents/tmp/`
+      : 'content://documents/tree/primary%3ADocs/';
 
   static async pickDirectoryAsync() {
     phone.pickersOpened++;
