@@ -15,6 +15,9 @@ interface RollingFigureProps {
 
 const ROLL = { duration: DURATION.change };
 
+// Android takes "transparent" text for text with no colour, and draws it black.
+const UNSEEN = '#FFFFFF00';
+
 /**
  * A rolling digit holds all ten and is as wide as a zero, so unseen plain text gives the figure
  * its words and each digit its own width.
@@ -24,7 +27,7 @@ export function RollingFigure({ value, size, color, testID }: RollingFigureProps
   const digits = [...String(value)];
   return (
     <View onLayout={({ nativeEvent }) => setHeight((last) => nativeEvent.layout.height || last)}>
-      <AppText size={size} color={height > 0 ? 'transparent' : color} testID={testID}>
+      <AppText size={size} color={height > 0 ? UNSEEN : color} testID={testID}>
         {value}
       </AppText>
       {height > 0 && (
@@ -32,7 +35,7 @@ export function RollingFigure({ value, size, color, testID }: RollingFigureProps
         <View key={color} aria-hidden style={styles.rollers}>
           {digits.map((digit, index) => (
             <View key={digits.length - index}>
-              <AppText size={size} color="transparent">
+              <AppText size={size} color={UNSEEN}>
                 {digit}
               </AppText>
               <AnimatedDigit
