@@ -1,4 +1,5 @@
 import { useTheme } from '@Contexts/ThemeContext';
+import { useWindow } from '@Hooks/useWindow';
 import { type Capacity, loadOf } from '@Planning/capacity';
 import { useId } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -9,11 +10,13 @@ const ROUND = { height: HEIGHT, rx: HEIGHT / 2 };
 /** Over capacity it is amber, with a notch where the available time ends. */
 export function CapacityBar({ capacity }: { capacity: Capacity | null }) {
   const { colors } = useTheme();
+  const { width } = useWindow();
   const gradient = useId();
   const load = capacity ? loadOf(capacity) : 0;
   const over = capacity !== null && capacity.remaining < 0;
   return (
-    <Svg width="100%" height={HEIGHT}>
+    // Android keeps what a percentage came to, so a new width needs a new drawing.
+    <Svg key={width} width="100%" height={HEIGHT}>
       <Defs>
         <LinearGradient id={gradient}>
           <Stop offset={0} stopColor={colors.action} />
