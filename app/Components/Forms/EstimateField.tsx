@@ -50,7 +50,7 @@ export function EstimateField({ control, tint }: { control: Control<TaskFields>;
             label={t('editor.otherMinutes')}
             testID="estimate-input"
             aria-invalid={fieldState.invalid}
-            defaultValue={String(field.value)}
+            defaultValue={String(field.value || '')}
             onChangeText={(text) => field.onChange(readMinutes(text))}
             style={[
               chosenTile,
@@ -61,7 +61,7 @@ export function EstimateField({ control, tint }: { control: Control<TaskFields>;
           />
         ) : (
           <ChoiceTile
-            title={other ? String(field.value) : t('editor.other')}
+            title={other ? String(field.value || '') : t('editor.other')}
             label={other ? t('editor.otherChosen', { minutes: field.value }) : t('editor.other')}
             chosen={other}
             tint={tint}
