@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-function watchKeyboard(onChange: () => void) {
+export function watchKeyboard(onChange: () => void) {
   const watches = [
     Keyboard.addListener('keyboardDidShow', onChange),
     Keyboard.addListener('keyboardDidHide', onChange),

@@ -1,8 +1,10 @@
 import { COLUMN_WIDTH } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AboveKeyboard } from './AboveKeyboard';
 
 interface PageProps {
   children: ReactNode;
@@ -16,13 +18,13 @@ interface PageProps {
 export function Page({ children, tab, full }: PageProps) {
   const styles = useSheet();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <SafeAreaView edges={tab ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
         <View role="main" style={[styles.fill, !full && styles.column]}>
           {children}
         </View>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

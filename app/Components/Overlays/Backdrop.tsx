@@ -3,9 +3,10 @@ import { useOverlay } from '@Hooks/useOverlay';
 import { dismissTopOverlay } from '@Stores/overlayStore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Fade } from '../Fade';
+import { AboveKeyboard } from '../Layout/AboveKeyboard';
 
 /** The dimmed ground of a sheet or dialog. Its children fill the room above the keyboard. */
 export function Backdrop({ title, children }: { title: string; children: ReactNode }) {
@@ -29,9 +30,9 @@ export function Backdrop({ title, children }: { title: string; children: ReactNo
           style={styles.scrim}
         />
       </Fade>
-      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+      <AboveKeyboard style={styles.room}>
         <View style={styles.room}>{children}</View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }
