@@ -30,6 +30,14 @@
         scrollbar-width: thin;
         scrollbar-color: #8b8e8e transparent;
       }
+      /* A line would otherwise end after any syllable, in the middle of a word. */
+      html:lang(ko) {
+        word-break: keep-all;
+      }
+      html:lang(ja) {
+        word-break: auto-phrase;
+        line-break: strict;
+      }
       textarea {
         field-sizing: content;
       }

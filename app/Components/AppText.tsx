@@ -30,6 +30,7 @@ export function AppText({
   return (
     <Text
       aria-level={rest.role === 'heading' ? level : undefined}
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
       style={[
         BREAKABLE,
