@@ -1,16 +1,18 @@
+import { DURATION } from '@Constants/Layout';
 import { useDataStore } from '@Stores/dataStore';
 import { act, screen } from '@testing-library/react-native';
 
 import { sampleDay } from '../../dev/sampleDay';
 import { device } from '../support/device';
 import { EMPTY_TABS, GERMAN_TABS } from '../support/emptyTabs';
-import { launch, openTab, press } from '../support/launch';
+import { launch, openTab, press, settle } from '../support/launch';
 import { TODAY } from '../support/moment';
 import { launchInSettings, openSettings } from '../support/settings';
 
 async function chooseGerman() {
   await press(/^Language/);
   await press('Deutsch', 'radio');
+  await settle(DURATION.change);
 }
 
 const wordsIn = (node) =>

@@ -12,7 +12,7 @@ import {
   unplanTasks,
   updateTask,
 } from '@Stores/taskActions';
-import { commit } from '@Stores/write';
+import { commit, takeTurn } from '@Stores/write';
 import fc from 'fast-check';
 import { showMessage } from 'react-native-flash-message';
 
@@ -42,10 +42,15 @@ async function start(tasks) {
   jest.mocked(showMessage).mockClear();
 }
 
-/** Runs an action, and returns the Undo that its toast offers. */
+/** Runs an action, and returns the Undo that its toast offers, which waits for its own turn. */
 async function undoOf(action) {
   await action;
-  return lastToast()?.onPress;
+  const press = lastToast()?.onPress;
+  if (!press) return undefined;
+  return () => {
+    press();
+    return takeTurn(() => undefined);
+  };
 }
 
 describe('any action', () => {
