@@ -16,4 +16,6 @@ module.exports = {
     ...otherPatterns,
   ],
   testTimeout: 120_000,
+  // A worker keeps each finished file's modules, so it is replaced before they fill the memory.
+  workerIdleMemoryLimit: '1GB',
 };
