@@ -14,6 +14,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'test/e2e', testMatch: '*.e2e.ts' },
     { name: 'screenshots', testDir: 'dev', testMatch: 'screenshots.ts' },
+    { name: 'fixtures', testDir: 'dev', testMatch: 'fixtures.ts' },
   ],
   use: {
     baseURL: `http://localhost:${port}`,
