@@ -5,6 +5,8 @@ import type { Day, Span } from '@Types/time';
 const DAY_STYLES = {
   /** Thursday, January 7 */
   full: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Thu, January 7 */
+  brief: { weekday: 'short', month: 'long', day: 'numeric' },
   /** January 7 */
   long: { month: 'long', day: 'numeric' },
   /** Thu, Jan 7 */
@@ -27,12 +29,20 @@ export interface Formats {
   /** 0 is Sunday. */
   weekday(weekday: number, width: 'long' | 'short' | 'narrow'): string;
   time(minute: number): string;
+  /** The figures alone, for where the half of the day is plain. */
+  clock(minute: number): string;
   /** 09:00, or 9 AM. */
   hour(hour: number): string;
+  /** 09:00–10:30, or 9:00–10:30 AM. */
   span(span: Span): string;
 }
 
 const A_SUNDAY = '2023-01-01';
+
+/** AM and PM stand before the figures in some languages, and after them in others. */
+const WORDS = { before: /^\D+(?=\d)/, after: /(\d)\D+$/ };
+
+const halfOf = (minute: number) => Math.floor(minute / (DAY_MINUTES / 2));
 
 function remembered<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
   const value = cache.get(key) ?? make();
@@ -76,10 +86,14 @@ export function createFormats(locale: string, deviceUses24Hours: boolean | null)
     weekday: (weekday, width) =>
       write(`weekday+${width}`, { weekday: width }, addDays(A_SUNDAY, weekday)),
     time,
+    clock: (minute) => time(minute).replace(WORDS.before, '').replace(WORDS.after, '$1'),
     hour: (hour) =>
       uses24HourClock
         ? time(hour * 60)
         : write('hour', { hour: 'numeric', hourCycle: 'h12' }, hour * 3_600_000),
-    span: ({ start, end }) => `${time(start)}–${time(end)}`,
+    span: ({ start, end }) =>
+      uses24HourClock || halfOf(start) !== halfOf(end)
+        ? `${time(start)}–${time(end)}`
+        : `${time(start).replace(WORDS.after, '$1')}–${time(end).replace(WORDS.before, '')}`,
   };
 }

@@ -65,3 +65,16 @@ test('a day of another year shows its year', () => {
   expect(formats.day('2026-12-30', 'short', '2027-01-07')).toBe('Dec 30, 2026');
   expect(formats.day('2027-12-30', 'short', '2027-01-07')).toBe('Dec 30');
 });
+
+test.each([
+  ['en-US', 540, 630, '9:00–10:30 AM'],
+  ['en-US', 690, 750, '11:30 AM–12:30 PM'],
+  ['en-US', 1380, 1440, '11:00 PM–12:00 AM'],
+  ['ja-JP', 540, 630, '午前9:00–10:30'],
+])('a 12-hour span names each half of the day once (%s, %d to %d)', (locale, start, end, text) => {
+  expect(createFormats(locale, false).span({ start, end }).replace(/\s/g, ' ')).toBe(text);
+});
+
+test.each(['en-US', 'es-MX', 'ja-JP', 'ko-KR'])('the clock in %s has figures alone', (locale) => {
+  expect(createFormats(locale, false).clock(810)).toBe('1:30');
+});

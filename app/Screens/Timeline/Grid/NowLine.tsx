@@ -29,7 +29,6 @@ export function NowLine({ day, metrics }: { day: Day; metrics: GridMetrics }) {
   const minute = useMinuteOn(day);
   if (minute === null) return null;
 
-  const time = formats.time(minute);
   const width = metrics.lanesLeft + metrics.lanesWidth - PILL.left;
   const height = PILL.height * metrics.textScale;
   const middle = height / 2;
@@ -37,7 +36,7 @@ export function NowLine({ day, metrics }: { day: Day; metrics: GridMetrics }) {
     <View
       accessible
       role="img"
-      aria-label={t('grid.now', { time })}
+      aria-label={t('grid.now', { time: formats.time(minute) })}
       testID="now-line"
       style={[styles.line, { top: minute * metrics.scale - middle, width, height }]}
     >
@@ -46,7 +45,7 @@ export function NowLine({ day, metrics }: { day: Day; metrics: GridMetrics }) {
       </Svg>
       <View style={styles.pill}>
         <AppText size={12} weight="semibold" tone="onFill">
-          {time}
+          {formats.clock(minute)}
         </AppText>
       </View>
     </View>
