@@ -5,14 +5,17 @@ import { playScene } from '../test/e2e/scenes/scene';
 import { test } from '../test/e2e/support/app';
 import { PHONE, TABLET } from '../test/e2e/support/windows';
 
-// SHOT_LANGUAGE=de SHOT_WIDTH=320 SHOT_TEXT=200 draw another language, phone width or text size.
-const { SHOT_LANGUAGE, SHOT_WIDTH, SHOT_TEXT } = process.env;
-const variant = [SHOT_LANGUAGE, SHOT_WIDTH, SHOT_TEXT].filter(Boolean);
+// These draw another language, size of phone, or text size in percent.
+const { SHOT_LANGUAGE, SHOT_WIDTH, SHOT_HEIGHT, SHOT_TEXT } = process.env;
+const variant = [SHOT_LANGUAGE, SHOT_WIDTH, SHOT_HEIGHT, SHOT_TEXT].filter(Boolean);
 const language = (SHOT_LANGUAGE ?? 'system') as Settings['language'];
-const windows = { phone: { ...PHONE, width: Number(SHOT_WIDTH ?? PHONE.width) }, tablet: TABLET };
+const phone = {
+  width: Number(SHOT_WIDTH ?? PHONE.width),
+  height: Number(SHOT_HEIGHT ?? PHONE.height),
+};
 
 for (const scene of SCENES) {
-  for (const [device, viewport] of Object.entries(windows)) {
+  for (const [device, viewport] of Object.entries({ phone, tablet: TABLET })) {
     for (const colorScheme of ['dark', 'light'] as const) {
       const name = [scene.name, device, colorScheme, ...variant].join('-');
       test(name, async ({ page, context }) => {

@@ -9,6 +9,12 @@ export const RADIUS = { block: 10, tile: 12, card: 15, sheet: 20, tabBar: 30, pi
 /** Windows at least this wide get two panes. */
 export const WIDE_WINDOW = 720;
 
+/** Windows lower than this, those of small phones and of any phone on its side, save height. */
+export const SHORT_WINDOW = 700;
+
+/** Windows lower than this, and wider than high, set side by side what others stack. */
+export const FLAT_WINDOW = 500;
+
 /** Text scaled beyond this needs more room than small fixed shapes give it. */
 export const LARGE_TEXT = 1.3;
 

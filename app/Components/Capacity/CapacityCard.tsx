@@ -18,7 +18,7 @@ import { CapacityNotes } from './CapacityNotes';
 const UNKNOWN = '–';
 
 // "Over by" stays beside the other figures, so a list below holds still as the card turns amber.
-const REMAINING_WIDTH = 108;
+const REMAINING_WIDTH = 100;
 const NARROW_WINDOW = 375;
 
 function Figure({ label, value, testID }: { label: string; value?: number; testID: string }) {
@@ -55,6 +55,7 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
   const { colors } = useTheme();
   const styles = useSheet();
   const { width, textScale } = useWindow();
+  const narrow = width < NARROW_WINDOW * textScale;
   const capacity = useCapacity(day, plan);
   const over = capacity !== null && capacity.remaining < 0;
   const minutes = Math.abs(capacity?.remaining ?? 0);
@@ -65,7 +66,12 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
 
   return (
     <View style={[styles.card, over && styles.over]}>
-      <View accessible role="group" aria-label={summary} style={styles.figures}>
+      <View
+        accessible
+        role="group"
+        aria-label={summary}
+        style={[styles.figures, narrow && styles.close]}
+      >
         <Figure
           label={t('capacity.available')}
           value={capacity?.available}
@@ -82,7 +88,7 @@ export function CapacityCard({ day, plan, testID, children }: CapacityCardProps)
           </AppText>
           {over ? (
             <AppText
-              size={width < NARROW_WINDOW * textScale ? 16 : 20}
+              size={narrow ? 16 : 20}
               tone="warningText"
               style={styles.overBy}
               testID={`${testID}-remaining`}
@@ -126,6 +132,7 @@ const useSheet = themedStyles((colors) => ({
     columnGap: 16,
     minHeight: 54,
   },
+  close: { columnGap: 10 },
   amount: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   overBy: { textAlign: 'right' },
   remaining: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },

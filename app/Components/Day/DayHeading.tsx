@@ -1,6 +1,7 @@
 import { useSelectedDay, useToday } from '@Hooks/useDay';
 import { useDayName, useFormats } from '@Hooks/useFormats';
 import { useNews } from '@Hooks/useNews';
+import { useWindow } from '@Hooks/useWindow';
 import { daysBetween } from '@Planning/days';
 import { selectDay } from '@Stores/dayStore';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +11,27 @@ import { AppText } from '../AppText';
 import { CoverButton } from '../Controls/CoverButton';
 import { Icon } from '../Icon';
 
-/** The selected day. On any other day than today, it is also the way back. */
-export function DayHeading() {
+const SIZE = 20;
+
+/** A generous guess, since measuring would draw the wrong form first. CJK characters are square. */
+const emsOf = (text: string) =>
+  [...text].reduce((ems, character) => ems + (character >= '\u2E80' ? 1 : 0.56), 0);
+
+/**
+ * The selected day, in the fullest form that takes one line of `width`. On any other day than
+ * today, it is also the way back.
+ */
+export function DayHeading({ width }: { width: number }) {
   const { t } = useTranslation();
   const dayName = useDayName();
   const day = useSelectedDay();
   const today = useToday();
-  const date = useFormats().day(day, 'full', today);
+  const formats = useFormats();
+  const room = width / (SIZE * useWindow().textScale);
+  const date = formats.day(day, 'full', today);
+  const fitted =
+    [date, formats.day(day, 'brief', today)].find((form) => emsOf(form) <= room) ??
+    formats.day(day, 'medium', today);
   const ahead = daysBetween(today, day);
   const count = Math.abs(ahead);
   const distance = count <= 1 ? dayName(day) : t(ahead > 0 ? 'day.ahead' : 'day.ago', { count });
@@ -38,8 +53,8 @@ export function DayHeading() {
             </View>
           )}
         </View>
-        <AppText size={20} testID="selected-day">
-          {date}
+        <AppText size={SIZE} testID="selected-day">
+          {fitted}
         </AppText>
       </View>
       {ahead !== 0 && (

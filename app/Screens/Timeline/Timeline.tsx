@@ -20,21 +20,21 @@ import { useGridScroll } from './hooks/useGridScroll';
 import { TimelineTop } from './Live/TimelineTop';
 import { layout } from './styles';
 
-const PANE = { share: 0.35, least: 320, most: 440 };
+const PANE = { share: 0.35, flatShare: 0.45, least: 320, most: 440 };
 
 /** Widths come from the window and not from a layout pass, so the first draw has its blocks. */
 function useColumns() {
-  const { width, wide, textScale } = useWindow();
+  const { width, wide, flat, textScale } = useWindow();
   const { left, right } = useSafeAreaInsets();
-  const share = Math.round(width * PANE.share);
-  const paneWidth = wide ? Math.min(Math.max(share, PANE.least), PANE.most) : 0;
+  const share = Math.round(width * (flat ? PANE.flatShare : PANE.share));
+  const paneWidth = wide || flat ? Math.min(Math.max(share, PANE.least), PANE.most) : 0;
   const gridWidth = width - left - right - paneWidth;
   const metrics = useMemo(() => gridMetrics(gridWidth, textScale), [gridWidth, textScale]);
-  return { paneWidth, metrics };
+  return { flat, paneWidth, gridWidth, metrics };
 }
 
 export function Timeline() {
-  const { paneWidth, metrics } = useColumns();
+  const { flat, paneWidth, gridWidth, metrics } = useColumns();
   const selectedDay = useSelectedDay();
   const day = useDragStore((state) => heldNow(state)?.day ?? selectedDay);
   const plan = usePlan(day);
@@ -46,16 +46,30 @@ export function Timeline() {
   );
   const drag = useDrag(metrics);
   const scroll = useGridScroll(drag);
+  const top = (
+    <TimelineTop
+      day={day}
+      width={flat ? paneWidth : gridWidth}
+      onOpenEvent={openEventDetail}
+      onArranged={scroll.reveal}
+    />
+  );
+  const tray = <Tray day={day} plan={plan} drag={drag} reveal={scroll.reveal} />;
 
   return (
     <Page tab full>
       <DragStage drag={drag} blocks={blocks}>
-        {paneWidth > 0 && <BacklogPane drag={drag} width={paneWidth} />}
+        {flat && (
+          <View style={{ width: paneWidth }}>
+            {top}
+            {tray}
+          </View>
+        )}
+        {!flat && paneWidth > 0 && <BacklogPane drag={drag} width={paneWidth} />}
         <View style={layout.fill}>
-          <TimelineTop day={day} onOpenEvent={openEventDetail} onArranged={scroll.reveal} />
-
+          {!flat && top}
           <GridViewport day={day} plan={plan} blocks={blocks} drag={drag} scroll={scroll} />
-          <Tray day={day} plan={plan} drag={drag} reveal={scroll.reveal} />
+          {!flat && tray}
         </View>
       </DragStage>
     </Page>

@@ -5,6 +5,7 @@ import { Icon } from '@Components/Icon';
 import { RADIUS } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
 import { themedStyles } from '@Hooks/themedStyles';
+import { useWindow } from '@Hooks/useWindow';
 import { promptForCalendar, useCalendarStore } from '@Stores/calendarStore';
 import { services } from '@Stores/services';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ function AccessBanner() {
   const { t } = useTranslation();
   const styles = useSheet();
   const { wash } = useTheme().tint();
+  const { short } = useWindow();
   const prompt = useSinglePress(promptForCalendar);
   const pill = (
     <View style={styles.pill}>
@@ -37,9 +39,11 @@ function AccessBanner() {
         <Icon name="calendar-outline" size={22} tone="actionText" />
         <View style={styles.words}>
           <AppText size={14}>{t('calendarAccess.ask')}</AppText>
-          <AppText size={12} tone="secondary">
-            {t('calendarAccess.promise')}
-          </AppText>
+          {!short && (
+            <AppText size={12} tone="secondary">
+              {t('calendarAccess.promise')}
+            </AppText>
+          )}
         </View>
       </SplitRow>
     </Touchable>
@@ -75,7 +79,7 @@ export function CalendarNotice() {
 
 const useSheet = themedStyles((colors) => ({
   notice: { paddingHorizontal: 12, borderRadius: RADIUS.card, backgroundColor: colors.card },
-  banner: { paddingVertical: 7 },
+  banner: { paddingVertical: 6 },
   words: { flex: 1 },
   pill: {
     paddingHorizontal: 13,

@@ -1,6 +1,6 @@
 import { IconButton } from '@Components/Controls/IconButton';
 import { DayHeading } from '@Components/Day/DayHeading';
-import { CARD_GAP, GUTTER } from '@Constants/Layout';
+import { CARD_GAP, GUTTER, TARGET } from '@Constants/Layout';
 import { stepDay } from '@Stores/dayStore';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { SplitRow } from './SplitRow';
 import type { ArrangeProps } from './types';
 import { useDayMenu } from './useDayMenu';
 
-export function DayBar(props: ArrangeProps) {
+export function DayBar({ width, ...props }: ArrangeProps & { width: number }) {
   const { t } = useTranslation();
   const openDayMenu = useDayMenu(props);
   const buttons = (
@@ -36,7 +36,7 @@ export function DayBar(props: ArrangeProps) {
   );
   return (
     <SplitRow controls={buttons} style={styles.bar}>
-      <DayHeading />
+      <DayHeading width={width - 2 * GUTTER - 3 * TARGET} />
     </SplitRow>
   );
 }

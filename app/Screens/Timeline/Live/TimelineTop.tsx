@@ -10,26 +10,31 @@ import { DayBar } from './DayBar';
 import { LiveCard } from './LiveCard';
 import type { ArrangeProps, DayEventsProps } from './types';
 
-const WINDOW_SHARE = 0.4;
+const WINDOW_SHARE = 0.45;
 
 /** A window lower than this, at its text size, has no room to pin the first and last rows. */
 const PINNING_HEIGHT = 560;
 
-/** All that stands above the grid. It scrolls rather than crowd the grid out. */
+interface TimelineTopProps extends ArrangeProps, DayEventsProps {
+  width: number;
+}
+
+/** All that stands above the grid, or beside it. It scrolls rather than crowd the grid out. */
 export const TimelineTop = memo(function TimelineTop({
   day,
   onOpenEvent,
   onArranged,
-}: ArrangeProps & DayEventsProps) {
+  width,
+}: TimelineTopProps) {
   const styles = useSheet();
-  const { height, textScale } = useWindow();
+  const { height, flat, textScale } = useWindow();
   const pinned = height / textScale >= PINNING_HEIGHT;
-  const bar = <DayBar day={day} onArranged={onArranged} />;
+  const bar = <DayBar day={day} width={width} onArranged={onArranged} />;
   const strip = <AllDayStrip day={day} onOpenEvent={onOpenEvent} />;
   return (
     <View
       testID="timeline-top"
-      style={[{ maxHeight: height * WINDOW_SHARE }, !pinned && styles.ruled]}
+      style={flat ? styles.beside : [{ maxHeight: height * WINDOW_SHARE }, !pinned && styles.ruled]}
     >
       {pinned && bar}
       <ScrollView
@@ -51,6 +56,7 @@ export const TimelineTop = memo(function TimelineTop({
 });
 
 const useSheet = themedStyles((colors) => ({
+  beside: { flex: 1 },
   ruled: { borderBottomWidth: 2, borderColor: colors.track },
   scroller: { flexGrow: 0 },
   frame: { marginHorizontal: GUTTER, borderRadius: RADIUS.card },

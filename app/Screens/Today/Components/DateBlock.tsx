@@ -1,11 +1,15 @@
 import { AppText } from '@Components/AppText';
 import { DayHeading } from '@Components/Day/DayHeading';
 import { Icon } from '@Components/Icon';
+import { COLUMN_WIDTH, GUTTER } from '@Constants/Layout';
+import { useWindow } from '@Hooks/useWindow';
 import { isOpen } from '@Planning/plan';
 import type { Task } from '@Types/model';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+const ASIDE_WIDTH = 78;
 
 const MARKS = {
   open: { name: 'ellipse', size: 11, tone: 'success' },
@@ -24,10 +28,12 @@ function TaskCount({ status, count }: { status: Task['status']; count: number })
 
 /** The day on screen and its task counts. `children` stand above the counts. */
 export function DateBlock({ plan, children }: { plan: Task[]; children?: ReactNode }) {
+  const { width, wide } = useWindow();
+  const column = Math.min(wide ? width / 2 : width, COLUMN_WIDTH);
   const open = plan.filter(isOpen).length;
   return (
     <View style={styles.block}>
-      <DayHeading />
+      <DayHeading width={column - 2 * GUTTER - ASIDE_WIDTH} />
       <View style={styles.aside}>
         {children}
         {plan.length > 0 && (

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { WeekStripDay } from './WeekStripDay';
 
-const LETTER_WIDTH = 8.5;
+const LETTER_WIDTH = 9;
 
 /** Short names, or initials where a language's are too long or the text too large. */
 function useWeekdayNames(): string[] {
