@@ -1,5 +1,5 @@
 import { ICON_FONT } from '@Components/Icon';
-import { ToastHost } from '@Components/ToastHost';
+import { ToastHost } from '@Components/Toast/ToastHost';
 import { FONT_FILES } from '@Components/typography';
 import { Themed } from '@Contexts/ThemeContext';
 import { Fault } from '@Screens/Fault/Fault';

@@ -1,8 +1,10 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
-import { RADIUS } from '@Constants/Layout';
+import { KeepClear } from '@Components/Toast/KeepClear';
+import { RADIUS, TARGET } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
+import { useWindow } from '@Hooks/useWindow';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,9 +20,12 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useSheet();
+  const { short, flat, wide } = useWindow();
+  const inline = flat && wide;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <KeepClear />
+      <View role="tablist" style={[styles.tabs, inline && styles.inlineTabs]}>
         {TABS.map(({ route, key, icon }) => {
           const current = state.routes[state.index]?.name === route;
           const tone = current ? 'onFill' : 'tabIdle';
@@ -32,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               label={t(`tabs.${key}`)}
               testID={`tab-${key}`}
               onPress={() => navigation.navigate(route)}
-              style={styles.tab}
+              style={[styles.tab, short && styles.lowTab, inline && styles.inlineTab]}
             >
               {current && <View style={styles.marker} />}
               <Icon name={current ? icon : `${icon}-outline`} size={22} tone={tone} />
@@ -65,6 +70,9 @@ const useSheet = themedStyles((colors) => ({
     paddingHorizontal: 1,
     borderRadius: RADIUS.sheet,
   },
+  lowTab: { minHeight: 56, gap: 1 },
+  inlineTabs: { maxWidth: 700 },
+  inlineTab: { flexDirection: 'row', minHeight: TARGET, gap: 6 },
   marker: {
     position: 'absolute',
     top: 0,

@@ -143,7 +143,10 @@ for (const [device, size] of Object.entries({ phone: PHONE, tablet: TABLET })) {
     });
     await openTab(page, 'timeline');
     await page.getByTestId('fit-gaps').tap();
-    const toast = await page.getByTestId('toast').filter({ hasText: 'did not fit' }).boundingBox();
+    const toast = await page
+      .getByTestId('toast')
+      .filter({ hasText: 'left in the tray' })
+      .boundingBox();
     for (const below of ['timeline-tray', 'tab-timeline']) {
       expect(toast.y + toast.height).toBeLessThan((await page.getByTestId(below).boundingBox()).y);
     }

@@ -2,6 +2,7 @@ import { GUTTER } from '@Constants/Layout';
 import { themedStyles } from '@Hooks/themedStyles';
 
 import { Icon } from '../Icon';
+import { KeepClear } from '../Toast/KeepClear';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** The floating "+". Put it before a long list, so that a keyboard meets it first. */
@@ -9,6 +10,7 @@ export function AddButton(props: Pick<TouchableProps, 'label' | 'onPress' | 'tes
   const styles = useSheet();
   return (
     <Touchable {...props} style={styles.button}>
+      <KeepClear />
       <Icon name="add" size={30} tone="onFill" />
     </Touchable>
   );

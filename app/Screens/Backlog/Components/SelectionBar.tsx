@@ -1,6 +1,7 @@
 import { AppText } from '@Components/AppText';
 import { Touchable } from '@Components/Controls/Touchable';
 import { Icon } from '@Components/Icon';
+import { KeepClear } from '@Components/Toast/KeepClear';
 import { useWindow } from '@Hooks/useWindow';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +29,7 @@ export function SelectionBar({ selected, matches }: SelectionProps) {
   const hidden = new Set([...selected, ...matches]).size - matches.length;
   return (
     <View style={styles.bar}>
+      <KeepClear />
       {hidden > 0 && (
         <AppText size={12} tone="secondary" style={styles.hiddenNote}>
           {t('selection.hidden', { count: hidden })}

@@ -2,6 +2,7 @@ import { AppText } from '@Components/AppText';
 import { openBacklogPicker } from '@Components/BacklogPicker/BacklogPicker';
 import { Button } from '@Components/Controls/Button';
 import { IconButton } from '@Components/Controls/IconButton';
+import { KeepClear } from '@Components/Toast/KeepClear';
 import { CARD_GAP, GUTTER, RADIUS, TARGET } from '@Constants/Layout';
 import { SLOT_MINUTES } from '@Constants/Limits';
 import { themedStyles } from '@Hooks/themedStyles';
@@ -41,6 +42,7 @@ export function Tray({ day, plan, drag, reveal }: TrayProps) {
 
   return (
     <View ref={drag.tray} collapsable={false} testID="timeline-tray" style={styles.tray}>
+      <KeepClear />
       {empty ? (
         <View style={styles.heading}>
           <AppText role="heading" size={14}>

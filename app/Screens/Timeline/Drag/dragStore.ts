@@ -3,6 +3,7 @@ import { createStore } from '@Stores/createStore';
 import { useDataStore } from '@Stores/dataStore';
 import { useDayStore } from '@Stores/dayStore';
 import { resizeTask, scheduleTask } from '@Stores/taskActions';
+import { hideToast } from '@Stores/toast';
 import type { Task } from '@Types/model';
 import type { Day } from '@Types/time';
 
@@ -46,6 +47,8 @@ export function noteLift(grip: Grip): void {
   const task = useDataStore.getState().tasks.find(({ id }) => id === grip.id);
   const day = useDayStore.getState().selectedDay;
   feel('bump');
+  // It lies over the foot of the grid, in the drag's way.
+  hideToast();
   useDragStore.setState({
     carried: task ? { grip, task, day } : null,
     target: null,

@@ -6,13 +6,12 @@ import { hideToast } from '@Stores/toast';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import FlashMessage, { type MessageOptions } from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MessageOptions } from 'react-native-flash-message';
 
-import { AppText } from './AppText';
-import { Touchable } from './Controls/Touchable';
-import { Fade } from './Fade';
-import { Icon } from './Icon';
+import { AppText } from '../AppText';
+import { Touchable } from '../Controls/Touchable';
+import { Fade } from '../Fade';
+import { Icon } from '../Icon';
 
 /** How much longer Undo waits for a keyboard or a screen reader. */
 const REACH_MS = 24_000;
@@ -42,7 +41,7 @@ function useLifetime(toast: MessageOptions) {
   return { onFocus: hold, onBlur: release, onPointerEnter: hold, onPointerLeave: release };
 }
 
-function ToastCard({ message: toast }: { message: MessageOptions }) {
+export function ToastCard({ message: toast }: { message: MessageOptions }) {
   const { message, description, type, onPress: undo } = toast;
   const holding = useLifetime(toast);
   const { t } = useTranslation();
@@ -85,27 +84,7 @@ function ToastCard({ message: toast }: { message: MessageOptions }) {
   );
 }
 
-/** Toasts sit at the top, where they cover neither the tray nor the tab bar. */
-export function ToastHost() {
-  const styles = useSheet();
-  const { top } = useSafeAreaInsets();
-  return (
-    <View role="status" style={[styles.host, { top: top + 6 }]}>
-      {/* The library's own animation drops a toast that arrives while another is leaving. */}
-      <FlashMessage animated={false} autoHide={false} MessageComponent={ToastCard} />
-    </View>
-  );
-}
-
 const useSheet = themedStyles((colors) => ({
-  host: {
-    position: 'absolute',
-    left: GUTTER - 4,
-    right: GUTTER - 4,
-    bottom: 0,
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
