@@ -79,7 +79,7 @@ test('acceptance check 7: without access, blocks work and a note links to settin
 test('the banner brings in the events, by keyboard too', async ({ page }) => {
   await openTimeline(page, { calendar: { events: [REVIEW] } });
   await expect(page.getByTestId('timeline-remaining')).toHaveText('540 min remaining');
-  await button(page, 'Show calendar events?').press('Enter');
+  await button(page, /^Show calendar events\?/).press('Enter');
   await expect(page.getByTestId('timeline-remaining')).toHaveText('480 min remaining');
   await expect(page.getByTestId('calendar-banner')).toHaveCount(0);
 });

@@ -11,7 +11,7 @@ import {
   whileCalendarIsSlow,
 } from '../support/liveScreen';
 
-const BANNER = 'Show calendar events?';
+const BANNER = /^Show calendar events\?/;
 const NOTE = 'Calendar access is off';
 const FAILURE = "Couldn't load calendar events";
 const FAR_DAY = '2027-06-01';

@@ -20,17 +20,19 @@ function AccessBanner() {
   const { wash } = useTheme().tint();
   const { short } = useWindow();
   const prompt = useSinglePress(promptForCalendar);
+  const ask = t('calendarAccess.ask');
+  const promise = !short && t('calendarAccess.promise');
+  const show = t('calendarAccess.show');
   const pill = (
     <View style={styles.pill}>
       <AppText size={14} tone="onFill">
-        {t('calendarAccess.show')}
+        {show}
       </AppText>
     </View>
   );
   return (
     <Touchable
-      label={t('calendarAccess.ask')}
-      accessibilityHint={t('calendarAccess.promise')}
+      label={[ask, promise, show].filter(Boolean).join(' ')}
       testID="calendar-banner"
       onPress={prompt}
       style={[styles.notice, styles.banner, { backgroundColor: wash }]}
@@ -38,10 +40,10 @@ function AccessBanner() {
       <SplitRow controls={pill}>
         <Icon name="calendar-outline" size={22} tone="actionText" />
         <View style={styles.words}>
-          <AppText size={14}>{t('calendarAccess.ask')}</AppText>
-          {!short && (
+          <AppText size={14}>{ask}</AppText>
+          {promise && (
             <AppText size={12} tone="secondary">
-              {t('calendarAccess.promise')}
+              {promise}
             </AppText>
           )}
         </View>
