@@ -1,4 +1,4 @@
-import { CARD_GAP, GUTTER } from '@Constants/Layout';
+import { GUTTER } from '@Constants/Layout';
 import { NO_FILTER, presetFrom } from '@Planning/search';
 import type { Task, TaskFields, TaskFilter } from '@Types/model';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -76,8 +76,10 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
                 text={filter.search}
                 onChange={(search) => change({ search })}
               />
-              <View style={styles.chips}>
-                <FacetChips filter={filter} onChange={change} />
+              <View style={styles.row}>
+                <View style={styles.chips}>
+                  <FacetChips filter={filter} onChange={change} />
+                </View>
                 {matches.length > 0 && (
                   <IconButton
                     icon="add"
@@ -105,13 +107,13 @@ export function TaskFinder({ tasks, renderTask, onCreate, children }: TaskFinder
 }
 
 const styles = StyleSheet.create({
-  chips: {
+  row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: CARD_GAP,
+    alignItems: 'flex-start',
     paddingHorizontal: GUTTER,
     paddingTop: 4,
     paddingBottom: 2,
   },
-  add: { marginLeft: 'auto', marginRight: -4 },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  add: { marginRight: -4 },
 });

@@ -16,7 +16,7 @@ export function NewTask({ preset }: { preset?: Partial<TaskFields> }) {
   const { form, scroller, submit } = useTaskForm({ defaultValues: draftOf(preset) });
   const [id, setId] = useState(randomUUID);
   const [titleKey, setTitleKey] = useState(0);
-  const [note, setNote] = useState<string>();
+  const [added, setAdded] = useState<string>();
   const title = useRef<TextInput>(null);
 
   // The title's input is emptied and not replaced, so that the keyboard stays where it is.
@@ -35,9 +35,8 @@ export function NewTask({ preset }: { preset?: Partial<TaskFields> }) {
     title.current?.focus();
     if (await createTask(id, fields)) {
       startNext(fields, form.getValues('title').replace(typed, ''));
-      const added = t('editor.added', { title: fields.title });
-      setNote(added);
-      announceStatus(added);
+      setAdded(fields.title);
+      announceStatus(t('editor.added', { title: fields.title }));
     }
     return false;
   };
@@ -49,7 +48,7 @@ export function NewTask({ preset }: { preset?: Partial<TaskFields> }) {
       taskId={id}
       heading={t('task.new')}
       titleInput={{ key: titleKey, ref: title, autoFocus: true }}
-      note={note}
+      note={added && t('editor.added', { title: added })}
       onSave={() => submit((fields) => createTask(id, fields))}
     >
       <Button
