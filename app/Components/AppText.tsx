@@ -1,6 +1,7 @@
 import type { Palette } from '@Constants/Palette';
+import { remembered } from '@Constants/remembered';
 import { useTheme } from '@Contexts/ThemeContext';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TYPE_SIZES, TYPE_WEIGHTS } from './typography';
 
@@ -15,7 +16,9 @@ export interface AppTextProps extends TextProps {
 }
 
 // In a row, a browser would not let text be narrower than its longest word.
-const BREAKABLE = { minWidth: 0 };
+const inkOf = remembered(
+  (color: string) => StyleSheet.create({ text: { minWidth: 0, color } }).text,
+);
 
 export function AppText({
   size = 16,
@@ -32,13 +35,7 @@ export function AppText({
       aria-level={rest.role === 'heading' ? level : undefined}
       lineBreakStrategyIOS="hangul-word"
       {...rest}
-      style={[
-        BREAKABLE,
-        TYPE_SIZES[size],
-        TYPE_WEIGHTS[weight],
-        { color: color ?? colors[tone] },
-        style,
-      ]}
+      style={[TYPE_SIZES[size], TYPE_WEIGHTS[weight], inkOf(color ?? colors[tone]), style]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { getContrast, mix, toHex } from 'color2k';
 
 import { type Palette, PALETTES, type Scheme, SWATCHES } from './Palette';
+import { remembered } from './remembered';
 
 /** The shades of one item's colour. All are opaque. */
 export interface Tint {
@@ -48,15 +49,11 @@ function createTint(solid: string, scheme: Scheme): Tint {
 }
 
 function createTheme(scheme: Scheme): Theme {
-  const tints = new Map<string, Tint>();
+  const tintOf = remembered((color: string) => createTint(color, scheme));
   return {
     scheme,
     colors: PALETTES[scheme],
-    tint(color = SWATCHES.indigo.solid) {
-      const tint = tints.get(color) ?? createTint(color, scheme);
-      tints.set(color, tint);
-      return tint;
-    },
+    tint: (color = SWATCHES.indigo.solid) => tintOf(color),
   };
 }
 

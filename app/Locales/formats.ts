@@ -1,4 +1,5 @@
 import { DAY_MINUTES } from '@Constants/Limits';
+import { remembered } from '@Constants/remembered';
 import { addDays } from '@Planning/days';
 import type { Day, Span } from '@Types/time';
 
@@ -44,37 +45,29 @@ const WORDS = { before: /^\D+(?=\d)/, after: /(\d)\D+$/ };
 
 const halfOf = (minute: number) => Math.floor(minute / (DAY_MINUTES / 2));
 
-function remembered<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
-  const value = cache.get(key) ?? make();
-  cache.set(key, value);
-  return value;
-}
-
 export function createFormats(locale: string, deviceUses24Hours: boolean | null): Formats {
-  const formatters = new Map<string, Intl.DateTimeFormat>();
-  const times = new Map<number, string>();
   const uses24HourClock =
     deviceUses24Hours ??
     !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
 
   // Days and times float, so they are written as UTC: a kept formatter is then right after travel.
+  const formatter = remembered(
+    (_key: string, options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+  );
   const write = (key: string, options: Intl.DateTimeFormatOptions, at: Day | number) =>
-    remembered(
-      formatters,
-      key,
-      () => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
-    ).format(new Date(at));
+    formatter(key, options).format(new Date(at));
 
-  const time = (minute: number) =>
-    remembered(times, Math.floor(minute), () =>
-      write(
-        'time',
-        uses24HourClock
-          ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-          : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-        (minute % DAY_MINUTES) * 60_000,
-      ),
-    );
+  const wholeMinute = remembered((minute: number) =>
+    write(
+      'time',
+      uses24HourClock
+        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+      minute * 60_000,
+    ),
+  );
+  const time = (minute: number) => wholeMinute(Math.floor(minute));
 
   return {
     locale,
@@ -87,10 +80,11 @@ export function createFormats(locale: string, deviceUses24Hours: boolean | null)
       write(`weekday+${width}`, { weekday: width }, addDays(A_SUNDAY, weekday)),
     time,
     clock: (minute) => time(minute).replace(WORDS.before, '').replace(WORDS.after, '$1'),
-    hour: (hour) =>
+    hour: remembered((hour: number) =>
       uses24HourClock
         ? time(hour * 60)
         : write('hour', { hour: 'numeric', hourCycle: 'h12' }, hour * 3_600_000),
+    ),
     span: ({ start, end }) =>
       uses24HourClock || halfOf(start) !== halfOf(end)
         ? `${time(start)}–${time(end)}`

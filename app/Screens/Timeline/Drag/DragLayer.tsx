@@ -52,6 +52,7 @@ function Lifted({ drag, ...props }: CarriedProps & { drag: Drag }) {
       <Ghost drag={drag} color={tint.text} />
       <Animated.View testID="lifted" style={[face.style, raised, placed]}>
         {face.words}
+        {face.repeats}
       </Animated.View>
     </>
   );
@@ -90,11 +91,15 @@ function Landing({
   );
 }
 
+interface DragLayerProps {
+  drag: Drag;
+  carried: Carried;
+  blocks: readonly GridBlock[];
+}
+
 /** Draws what is being dragged above the tray, the pane and the grid, which would each clip it. */
-export function DragLayer({ drag, blocks }: { drag: Drag; blocks: readonly GridBlock[] }) {
+export function DragLayer({ drag, carried, blocks }: DragLayerProps) {
   const look = useBlockLook(drag.metrics);
-  const carried = useDragStore((state) => state.carried);
-  if (!carried) return null;
   return (
     <View aria-hidden style={layout.overlay}>
       {carried.release ? (

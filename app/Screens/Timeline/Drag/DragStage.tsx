@@ -16,6 +16,7 @@ interface DragStageProps {
 
 /** The room that a drag crosses. Its children stand side by side, under the drag layer. */
 export function DragStage({ drag, blocks, children }: DragStageProps) {
+  const carried = useDragStore((state) => state.carried);
   const claimed = useRef(false);
   useEffect(
     () =>
@@ -28,7 +29,7 @@ export function DragStage({ drag, blocks, children }: DragStageProps) {
     <PointerClaim fill claimed={claimed}>
       <View ref={drag.stage} collapsable={false} testID="timeline-stage" style={layout.stage}>
         {children}
-        <DragLayer drag={drag} blocks={blocks} />
+        {carried && <DragLayer drag={drag} carried={carried} blocks={blocks} />}
       </View>
     </PointerClaim>
   );

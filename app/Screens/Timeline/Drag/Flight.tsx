@@ -40,6 +40,7 @@ export function Flight({ face, from, to, onLanded }: FlightProps) {
   return (
     <Animated.View testID="flight" style={[face.style, placed]}>
       {face.words}
+      {face.repeats}
     </Animated.View>
   );
 }

@@ -6,6 +6,7 @@ import { blockControls } from './blockControls';
 import type { GridBlock, OnBlockAction } from './blocks';
 import { drawFace } from './face';
 import { hasCornerHandle } from './geometry';
+import { sheetOf } from './styles';
 import type { BlockLook } from './useBlockLook';
 
 interface BlockProps {
@@ -23,33 +24,37 @@ const HANDLE_ROOM = 30;
 export const Block = memo(function Block({ block, look, running, away, onAction }: BlockProps) {
   const { id, kind, box } = block;
   const { styles, words } = look;
-  const tint = look.theme.tint(block.color);
+  const tinted = sheetOf(look.theme.tint(block.color));
   const times = look.formats.span(block);
   const face = drawFace(block, times, look);
   const state = kind === 'open' ? running && words.running : words[kind];
-  return (
+  const place = { left: box.x, top: box.y, width: box.width, height: box.height };
+  const button = (
     <View
       {...blockControls(block, onAction, look.actions)}
       role="button"
       aria-label={[block.title || words.untitled, times, state].filter(Boolean).join(', ')}
       testID={kind === 'event' ? 'event-block' : `block-${id}`}
-      style={[
-        face.style,
-        away && layout.away,
-        { left: box.x, top: box.y, width: box.width, height: box.height },
-        running && { boxShadow: `0 0 0 1.5px ${tint.solid}, 0 0 10px ${tint.solid}66` },
-      ]}
+      style={[place, face.style, away && layout.away, running && tinted.running]}
     >
       {face.words}
       {kind === 'open' && box.width >= HANDLE_ROOM && (
         <View
           testID={`resize-${id}`}
-          style={[
-            hasCornerHandle(box) ? styles.cornerHandle : styles.handle,
-            { backgroundColor: tint.text },
-          ]}
+          style={[hasCornerHandle(box) ? styles.cornerHandle : styles.handle, tinted.handle]}
         />
       )}
     </View>
+  );
+  // Repeats lie outside the button, whose name must hold all of its words.
+  return (
+    <>
+      {button}
+      {face.repeats.length > 0 && !away && (
+        <View aria-hidden style={[place, styles.repeats]}>
+          {face.repeats}
+        </View>
+      )}
+    </>
   );
 });

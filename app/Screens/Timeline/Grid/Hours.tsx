@@ -9,7 +9,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const EVEN_HOURS = HOURS.filter((hour) => hour % 2 === 0);
 const HALF_LABEL = 8;
 
-/** The ground of the grid. One view draws two rules, as its top and bottom borders. */
+/** The ground of the grid. Rules and labels share out the height, so none needs a style of its own. */
 export const Hours = memo(function Hours({
   dayStartMin,
   dayEndMin,
@@ -22,20 +22,23 @@ export const Hours = memo(function Hours({
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <View style={[styles.offHours, { top: 0, height: dayStartMin * scale }]} />
       <View style={[styles.offHours, { bottom: 0, height: (DAY_MINUTES - dayEndMin) * scale }]} />
-      {EVEN_HOURS.map((hour) => (
-        <View
-          key={hour}
-          style={[
-            styles.rules,
-            { left: lanesLeft, top: hour * hourHeight, height: hourHeight + 1 },
-          ]}
-        />
-      ))}
-      {HOURS.filter((hour) => hour !== coveredHour).map((hour) => (
-        <Text key={hour} style={[styles.hour, { top: hour * hourHeight - HALF_LABEL * textScale }]}>
-          {formats.hour(hour)}
-        </Text>
-      ))}
+      <View
+        style={[
+          styles.rules,
+          { left: lanesLeft, height: 23 * hourHeight + 1, gap: hourHeight - 1 },
+        ]}
+      >
+        {EVEN_HOURS.map((hour) => (
+          <View key={hour} style={styles.twoRules} />
+        ))}
+      </View>
+      <View style={[styles.labels, { top: -HALF_LABEL * textScale }]}>
+        {HOURS.map((hour) => (
+          <Text key={hour} style={styles.label}>
+            {hour !== coveredHour && formats.hour(hour)}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 });

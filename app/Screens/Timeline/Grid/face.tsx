@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import type { GridBlock } from './blocks';
 import { hasCornerHandle, type Size } from './geometry';
+import { sheetOf } from './styles';
 import type { BlockLook } from './useBlockLook';
 
 /** What a block shows, at rest or on the move. */
@@ -31,7 +32,7 @@ const REPEAT_HEIGHT = 292;
 /** The style and words of a block, fitted to its size. It is no component, to keep blocks cheap. */
 export function drawFace({ kind, title, color, box }: Face, detail: string, look: BlockLook) {
   const { styles, theme, metrics } = look;
-  const tint = theme.tint(color);
+  const tinted = sheetOf(theme.tint(color));
   const width = box.width / metrics.textScale;
   const height = box.height / metrics.textScale;
   const narrow = width < NARROW_WIDTH;
@@ -41,44 +42,43 @@ export function drawFace({ kind, title, color, box }: Face, detail: string, look
   const lineHeight = narrow ? LINE.narrow : LINE.usual;
   const wraps = !inline && box.width >= WRAP_WIDTH;
   const lines = wraps ? Math.floor((height - PADDING) / lineHeight) - Number(detailed) : 1;
-  const titles =
+  const count =
     width < LETTER_WIDTH ? 0 : Math.max(1, Math.ceil(box.height / REPEAT_HEIGHT - 0.25));
 
-  const words = [];
-  for (let top = 0; top < titles * REPEAT_HEIGHT; top += REPEAT_HEIGHT) {
-    words.push(
+  const [first, ...repeats] = Array.from({ length: count }, (_, index) => (
+    <Text
+      key={index}
+      numberOfLines={Math.max(1, Math.min(lines, MOST_LINES))}
+      style={[
+        styles.title,
+        narrow && styles.smallTitle,
+        inline && styles.inlineTitle,
+        kind === 'done' && styles.doneTitle,
+        index > 0 && [styles.repeatedTitle, { top: index * REPEAT_HEIGHT }],
+      ]}
+    >
+      {kind === 'event' && !narrow && <Text style={styles.glyph}>{CALENDAR_GLYPH}</Text>}
+      {title || look.words.untitled}
+    </Text>
+  ));
+  const words = [
+    first,
+    detailed && (
       <Text
-        key={top}
-        numberOfLines={Math.max(1, Math.min(lines, MOST_LINES))}
-        style={[
-          styles.title,
-          narrow && styles.smallTitle,
-          inline && styles.inlineTitle,
-          kind === 'done' && styles.doneTitle,
-          top > 0 && [styles.repeatedTitle, { top }],
-        ]}
+        key="detail"
+        numberOfLines={1}
+        style={[styles.detail, kind === 'open' && tinted.detail]}
       >
-        {kind === 'event' && !narrow && <Text style={styles.glyph}>{CALENDAR_GLYPH}</Text>}
-        {title || look.words.untitled}
-      </Text>,
-    );
-  }
-  if (detailed) {
-    const ink = kind === 'open' ? tint.text : theme.colors.secondary;
-    words.push(
-      <Text key="detail" numberOfLines={1} style={[styles.detail, { color: ink }]}>
         {detail}
-      </Text>,
-    );
-  }
+      </Text>
+    ),
+  ];
 
   const style = [
     styles.block,
     inline && styles.inline,
     narrow ? styles.narrow : kind === 'open' && hasCornerHandle(box) && styles.besideHandle,
-    kind !== 'event' && styles.striped,
-    kind === 'open' && { backgroundColor: tint.wash, borderColor: tint.solid },
-    kind === 'done' && { backgroundColor: tint.faint, borderColor: `${tint.solid}80` },
+    kind !== 'event' && [styles.striped, tinted[kind]],
   ];
-  return { style, words };
+  return { style, words, repeats };
 }
