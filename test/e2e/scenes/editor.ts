@@ -33,7 +33,7 @@ export const editorScenes: Scene[] = [
   { name: 'editor-new', scenario: {}, steps: NEW_TASK },
   {
     name: 'editor-added',
-    steps: [...NEW_TASK, typeInto('task-title', 'Water the plants'), 'save-and-new'],
+    steps: [...NEW_TASK, typeInto('task-title', 'Book dentist'), 'save-and-new'],
   },
   {
     name: 'editor-errors',
