@@ -23,3 +23,6 @@ export const foldForSearch = (text: string): string =>
     .replace(/[đłøæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
     .normalize('NFC');
+
+/** No line ends inside it. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');

@@ -1,6 +1,7 @@
 import { useFormats } from '@Hooks/useFormats';
 import { weekdayOrder } from '@Planning/days';
 import type { HabitLog } from '@Planning/habits';
+import { unbroken } from '@Planning/text';
 import { useTranslation } from 'react-i18next';
 
 const NAMED_DAYS = [
@@ -20,6 +21,6 @@ export function useCadenceName({ habit, weekStart }: HabitLog): string {
   if (named) return t(named.key);
   return weekdayOrder(weekStart)
     .filter((weekday) => habit.weekdays.includes(weekday))
-    .map((weekday) => formats.weekday(weekday, 'short'))
+    .map((weekday) => unbroken(formats.weekday(weekday, 'short')))
     .join(' · ');
 }

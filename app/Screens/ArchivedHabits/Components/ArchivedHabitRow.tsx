@@ -5,6 +5,7 @@ import { useCadenceName } from '@Components/Habit/useCadenceName';
 import { Icon } from '@Components/Icon';
 import { CARD_GAP, RADIUS, TARGET } from '@Constants/Layout';
 import { useTheme } from '@Contexts/ThemeContext';
+import { useWindow } from '@Hooks/useWindow';
 import type { HabitLog } from '@Planning/habits';
 import { useNavigation } from '@react-navigation/native';
 import { setHabitArchived } from '@Stores/habitActions';
@@ -12,9 +13,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+const LEAST_WIDTH = 180;
+
 export const ArchivedHabitRow = memo(function ArchivedHabitRow({ log }: { log: HabitLog }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { textScale } = useWindow();
   const { id, name, color } = log.habit;
   const tint = useTheme().tint(color);
   const cadence = useCadenceName(log);
@@ -25,7 +29,7 @@ export const ArchivedHabitRow = memo(function ArchivedHabitRow({ log }: { log: H
         label={[name, cadence, checkIns].join(', ')}
         testID={`archived-habit-${id}`}
         onPress={() => navigation.navigate('HabitDetail', { habitId: id })}
-        style={styles.body}
+        style={[styles.body, { flexBasis: LEAST_WIDTH * textScale }]}
       >
         <View style={[styles.tile, { backgroundColor: tint.tile }]}>
           <Icon name="flame-outline" size={24} color={tint.text} />
@@ -64,7 +68,7 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: RADIUS.card,
   },
-  body: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  body: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   tile: {
     width: TARGET,
     height: TARGET,

@@ -1,4 +1,5 @@
 import { type Group, type GroupTable, openTaskCount } from '@Planning/groups';
+import { unbroken } from '@Planning/text';
 import { useNavigation } from '@react-navigation/native';
 import { showInBacklog } from '@Stores/backlogStore';
 import { useDataStore } from '@Stores/dataStore';
@@ -15,7 +16,7 @@ export function useGroupLink(table: GroupTable, { id, name }: Group, firstFact?:
   const lead = firstFact === undefined ? [] : [firstFact];
   return {
     // The count goes to the next line whole.
-    facts: [...lead, tasks.replaceAll(' ', '\u00a0')].join(' · '),
+    facts: [...lead, unbroken(tasks)].join(' · '),
     link: {
       label: [name, ...lead, tasks].join(', '),
       accessibilityHint: t('organize.showsTasks'),

@@ -45,7 +45,7 @@ export function Tray({ day, plan, drag, reveal }: TrayProps) {
       <KeepClear />
       {empty ? (
         <View style={styles.heading}>
-          <AppText role="heading" size={14}>
+          <AppText role="heading" size={14} style={styles.title}>
             {t(plan.length === 0 ? 'tray.nothingPlanned' : 'tray.nothingWaiting')}
           </AppText>
           <Button
@@ -56,7 +56,7 @@ export function Tray({ day, plan, drag, reveal }: TrayProps) {
         </View>
       ) : (
         <View style={styles.heading}>
-          <AppText role="heading" size={14}>
+          <AppText role="heading" size={14} style={styles.title}>
             {t('tray.title')}
             <AppText size={14} tone="secondary">
               {` · ${t('common.minutes', { minutes: totalMinutes(waiting) })}`}
@@ -107,9 +107,9 @@ const useSheet = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: CARD_GAP,
-    rowGap: 2,
     minHeight: TARGET,
   },
+  title: { paddingVertical: 5 },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -6 },
   items: { gap: CARD_GAP },
   hint: { flex: 1 },

@@ -51,7 +51,7 @@ export const Block = memo(function Block({ block, look, running, away, onAction 
     <>
       {button}
       {face.repeats.length > 0 && !away && (
-        <View aria-hidden style={[place, styles.repeats]}>
+        <View aria-hidden style={[place, styles.repeats, kind !== 'event' && styles.striped]}>
           {face.repeats}
         </View>
       )}

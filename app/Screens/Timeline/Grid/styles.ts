@@ -51,8 +51,13 @@ export const useGridSheet = themedStyles((colors) => ({
   smallTitle: { ...TYPE_SIZES[12] },
   inlineTitle: { flex: 1 },
   doneTitle: { color: colors.secondary, textDecorationLine: 'line-through' },
-  repeats: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
-  repeatedTitle: { position: 'absolute', left: '3%', right: '3%', marginLeft: 4 },
+  repeats: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderColor: 'transparent',
+    pointerEvents: 'none',
+  },
+  repeatedTitle: { position: 'absolute', left: '3%', right: '3%' },
   detail: {
     ...IN_FLOW,
     ...TYPE_SIZES[12],
