@@ -25,7 +25,7 @@ const SEARCH_EXAMPLES = [
   ['a_b', 'Rename axb', false],
   ['.*', 'Anything', false],
   ["' OR 1=1 --", 'Anything', false],
-  ["bob's", "Bob's keys", true],
+  ["car's", "Car's keys", true],
 ];
 
 describe.each(SEARCH_EXAMPLES)('typing "%s" against "%s" is a match: %s', (search, text, found) => {

@@ -8,7 +8,7 @@ const COLORS = Object.values(SWATCHES).map(({ solid }) => solid);
 const filled = (start: string, length: number) =>
   start + 'w'.repeat(length - Array.from(start).length);
 
-export const MARKUP = `<b>"Bob's"</b> {{count}} $t(tabs.today); DROP TABLE tasks`;
+export const MARKUP = `<b>"It's"</b> {{count}} $t(tabs.today); DROP TABLE tasks`;
 
 const tags = Array.from({ length: 30 }, (_, index) => ({
   id: `tag${index}`,

@@ -10,7 +10,7 @@ const allAtOnce = SAMPLE.data.tasks.map((task) =>
   task.plannedDate === TODAY && !task.status ? { ...task, startMin: 675 } : task,
 );
 
-const allDayEvents = ['School holidays in the whole region', "Mara's birthday", 'Bins'].map(
+const allDayEvents = ['School holidays in the whole region', 'Team outing', 'Bins'].map(
   (title) => ({ ...meeting(title, '00:00', '23:59:59'), allDay: true }),
 );
 
