@@ -1,7 +1,7 @@
 import type { HabitFields } from '@Types/model';
 import type { Day } from '@Types/time';
 
-import { addDays, countBefore, dayNumber } from './days';
+import { addDays, countBefore, dayNumber, weekdayOrder } from './days';
 import { firstDayOf, type HabitLog, isScheduled } from './habits';
 
 // Day 0 was a Thursday.
@@ -13,26 +13,27 @@ const weekdayAt = (offset: number) => ((offset % 7) + 7) % 7;
  * A streak is a run of periods: weeks for a weekly habit, scheduled days for a daily one. They are
  * numbered without gaps, and an unscheduled day takes the number of the next scheduled one.
  */
-function periodAt({ habit, weekStart }: HabitLog, offset: number): number {
-  if (habit.cadence === 'weekly') return Math.floor((offset - weekStart) / 7);
-  const weekday = weekdayAt(offset);
-  const earlier = habit.weekdays.filter((each) => each < weekday).length;
-  return Math.floor(offset / 7) * habit.weekdays.length + earlier;
+function periodNumbering({ habit, weekStart }: HabitLog): (offset: number) => number {
+  if (habit.cadence === 'weekly') return (offset) => Math.floor((offset - weekStart) / 7);
+  const { weekdays } = habit;
+  const earlier = weekdayOrder(0).map((day) => weekdays.filter((each) => each < day).length);
+  return (offset) => Math.floor(offset / 7) * weekdays.length + (earlier[weekdayAt(offset)] ?? 0);
 }
 
-const periodOf = (log: HabitLog, day: Day) => periodAt(log, sinceSunday(day));
+const periodOf = (log: HabitLog, day: Day) => periodNumbering(log)(sinceSunday(day));
 
 /** Newest first, and lazily, so that a caller who stops early never reads the older check-ins. */
 function* metPeriods(log: HabitLog): Generator<number> {
   const { habit, days, today } = log;
   const needed = habit.cadence === 'weekly' ? habit.weeklyTarget : 1;
+  const periodAt = periodNumbering(log);
   let last: number | undefined;
   let count = 0;
   let index = countBefore(days, addDays(today, 1));
   for (let day = days[--index]; day !== undefined; day = days[--index]) {
     const offset = sinceSunday(day);
     if (!isScheduled(habit, weekdayAt(offset))) continue;
-    const period = periodAt(log, offset);
+    const period = periodAt(offset);
     count = period === last ? count + 1 : 1;
     last = period;
     if (count === needed) yield period;
