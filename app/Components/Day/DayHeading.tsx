@@ -11,7 +11,7 @@ import { AppText } from '../AppText';
 import { CoverButton } from '../Controls/CoverButton';
 import { Icon } from '../Icon';
 
-const SIZE = 20;
+const DATE_SIZE = 20;
 
 /** A generous guess, since measuring would draw the wrong form first. CJK characters are square. */
 const emsOf = (text: string) =>
@@ -27,7 +27,7 @@ export function DayHeading({ width }: { width: number }) {
   const day = useSelectedDay();
   const today = useToday();
   const formats = useFormats();
-  const room = width / (SIZE * useWindow().textScale);
+  const room = width / (DATE_SIZE * useWindow().textScale);
   const date = formats.day(day, 'full', today);
   const fitted =
     [date, formats.day(day, 'brief', today)].find((form) => emsOf(form) <= room) ??
@@ -53,7 +53,7 @@ export function DayHeading({ width }: { width: number }) {
             </View>
           )}
         </View>
-        <AppText size={SIZE} testID="selected-day">
+        <AppText size={DATE_SIZE} testID="selected-day">
           {fitted}
         </AppText>
       </View>
