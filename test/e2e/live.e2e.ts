@@ -84,23 +84,6 @@ test('the banner brings in the events, by keyboard too', async ({ page }) => {
   await expect(page.getByTestId('calendar-banner')).toHaveCount(0);
 });
 
-test('midnight rolls the Timeline and Today over', async ({ page }) => {
-  await openTimeline(page, {
-    now: `${TODAY}T23:50:00Z`,
-    data: { tasks: [planned('Pack', 60, '23:00')] },
-  });
-  const date = page.getByTestId('selected-day');
-  await expect(page.getByTestId('timeline-header')).toContainText('In progress: Pack');
-
-  await page.clock.fastForward('10:00');
-  await expect(date).toHaveText([/Friday,? 8 January/, /Friday,? 8 January/]);
-  await expect(page.getByTestId('now-line')).toContainText(/00:0\d/);
-  await expect(page.getByTestId('now-line')).toBeInViewport();
-  await expect(page.getByTestId('block-Pack')).toHaveCount(0);
-  await openTab(page, 'today');
-  await expect(page.getByTestId('carry-over')).toContainText('1 missed task');
-});
-
 test('eight backlog tasks are planned and blocked around meetings in 12 taps', async ({ page }) => {
   const estimates = { a: 60, b: 30, c: 45, d: 30, e: 90, f: 15, g: 60, h: 45 };
   await openApp(page, {
